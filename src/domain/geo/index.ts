@@ -1,1 +1,10 @@
+export {
+  getDistanceKm,
+  getWalkMinutes,
+  hasMovedEnough,
+  MAX_NETWORK_DISTANCE_KM,
+  MAX_WALK_KM,
+} from './distance';
+export { getLinePath, type LinePath } from './linePath';
+export { getNearestStations, type StationDistance } from './nearestStations';
 export type * from './types';

@@ -1,1 +1,13 @@
+export {
+  buildNetwork,
+  getLine,
+  getLineStations,
+  getNearbyPlaces,
+  getOpenLengthKm,
+  getStation,
+  getStationLines,
+  isOpenStation,
+} from './network';
+export type { Network, OpenStation, StationOnLine } from './network';
 export type * from './networkSchema';
+export { parseNetworkDocument } from './parseNetworkDocument';

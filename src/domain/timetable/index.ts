@@ -1,1 +1,21 @@
+export { getDayTypes, getTimetableDate, isTimetableExpired, type DayType } from './calendar';
+export {
+  getDayDepartures,
+  getDirectionBoards,
+  getFirstAndLastTrains,
+  getNextDepartures,
+} from './departures';
+export { getLineFrequencyMinutes } from './frequency';
+export {
+  DAY_MS,
+  getLocalTime,
+  getMinutesUntil,
+  getServiceDate,
+  getServiceDayStart,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  type LocalTime,
+} from './time';
+export { getTrainTrip, getTrainTrips } from './trainTrips';
 export type * from './types';

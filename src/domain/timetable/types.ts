@@ -22,3 +22,25 @@ export interface DirectionBoard {
   /** The first departure of a later service day. Set only when `departures` is empty. */
   nextFirstTrainAt: number | null;
 }
+
+export interface FirstAndLastTrain {
+  lineId: string;
+  direction: Direction;
+  lineTerminusId: string;
+  firstAt: number;
+  lastAt: number;
+}
+
+export interface TrainStop {
+  stationId: string;
+  arriveAt: number;
+  departAt: number;
+}
+
+/** One train's whole run on one service day. */
+export interface TrainTrip {
+  tripId: string;
+  lineId: string;
+  direction: Direction;
+  stops: TrainStop[];
+}
