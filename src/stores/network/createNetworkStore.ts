@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { bundledDocument } from '../../data/bundledNetwork';
-import { buildNetwork, type Network } from '../../domain';
+import { buildNetwork, HOUR_MS, type Network } from '../../domain';
 import type { NetworkDataSource } from '../../services/networkData/NetworkDataSource';
 import type { Services } from '../../services/Services';
 import { createPersistedStore } from '../persistence/createPersistedStore';
@@ -9,7 +9,7 @@ import type { StoredFormat } from '../persistence/storedFormat';
 import { fetchUpdate } from './fetchUpdate';
 import { readNewerDownload, writeDownload } from './storedDownload';
 
-const CHECK_INTERVAL_MS = 6 * 60 * 60 * 1000;
+const CHECK_INTERVAL_MS = 6 * HOUR_MS;
 
 /** Every outcome but `updated` leaves the network as it was. */
 type UpdateOutcome = 'updated' | 'upToDate' | 'unreachable' | 'invalid' | 'tooLarge' | 'notStored';
@@ -50,11 +50,14 @@ export function createNetworkStore(
   let pendingLoad: Promise<void> | undefined;
   let pendingCheck: Promise<void> | undefined;
 
-  async function loadDownload() {
-    const network = await readNewerDownload(services, bundledDocument.dataVersion);
-    if (network) {
-      store.setState({ network });
-    }
+  /** Reads the stored download once, however often it is called. */
+  function loadDownload() {
+    pendingLoad ??= readNewerDownload(services, bundledDocument.dataVersion).then(network => {
+      if (network) {
+        store.setState({ network });
+      }
+    });
+    return pendingLoad;
   }
 
   async function downloadAndStore(source: NetworkDataSource): Promise<Partial<NetworkState>> {
@@ -74,7 +77,7 @@ export function createNetworkStore(
     const checkedAt = clock.now();
     store.setState({ updateStatus: 'checking' });
     // Without the stored download, an older document would count as newer.
-    await pendingLoad;
+    await loadDownload();
     await lastCheck.update(() => ({ checkedAt }));
     store.setState(await downloadAndStore(source));
   }
@@ -96,8 +99,7 @@ export function createNetworkStore(
   }
 
   async function start() {
-    pendingLoad = loadDownload();
-    await Promise.all([pendingLoad, lastCheck.synchronize()]);
+    await Promise.all([loadDownload(), lastCheck.synchronize()]);
     checkIfDue();
     device.subscribeToAppState(isForeground => {
       if (isForeground) {
