@@ -1,1 +1,10 @@
+export {
+  findLastConnection,
+  findLatestDeparture,
+  getNextJourneys,
+  getPinnedJourney,
+} from './findJourneys';
+export { planTrip } from './planTrip';
+export { timeJourney } from './timeJourney';
+export { getTripSummary } from './tripSummary';
 export type * from './types';

@@ -1,10 +1,7 @@
 import type { Direction } from '../network/networkSchema';
+import type { TrainStop } from '../timetable/types';
 
-export interface LegStop {
-  stationId: string;
-  arriveAt: number;
-  departAt: number;
-}
+export type LegStop = TrainStop;
 
 interface LegBase {
   originId: string;
@@ -33,6 +30,10 @@ export interface WalkLeg extends LegBase {
 
 export type Leg = RideLeg | WalkLeg;
 
+/** A leg without its times. Every `Leg` is one. */
+export type Segment = Pick<LegBase, 'originId' | 'destinationId'> &
+  ({ kind: 'ride'; lineId: string } | { kind: 'walk' });
+
 /** A rider's timed trip. Instants are epoch milliseconds. */
 export interface Journey {
   departAt: number;
@@ -40,25 +41,41 @@ export interface Journey {
   legs: Leg[];
 }
 
+/** Identifies one journey between two stations, as in a link. */
+export interface JourneySelection {
+  departAt: number;
+  /** The route's rank by run and transfer time, which is the same at every time of day. */
+  routeIndex: number;
+}
+
+export interface PlannedJourney extends Journey, JourneySelection {}
+
 export interface RouteOption {
+  routeIndex: number;
   distanceKm: number;
   /** The typical time in whole minutes: the sum of `travelTimeParts`. */
   travelMinutes: number;
   travelTimeParts: { rideMinutes: number; transferMinutes: number; waitMinutes: number };
-  journey: Journey;
+  journey: PlannedJourney;
 }
 
-export interface TripRequest {
+export interface StationPair {
   originId: string;
   destinationId: string;
+}
+
+export interface TripRequest extends StationPair {
   departAt: number;
 }
 
-export interface PlannedTrip {
-  status: 'planned';
+export interface TripFare {
   fareInr: number;
   /** The operator's listed price where it differs from `fareInr`. */
   operatorFareInr: number | null;
+}
+
+export interface PlannedTrip extends TripFare {
+  status: 'planned';
   routeOptions: RouteOption[];
 }
 
@@ -67,3 +84,37 @@ export type UnplannedTrip =
   | { status: 'sameStation' | 'noRoute' | 'noService' };
 
 export type TripPlan = PlannedTrip | UnplannedTrip;
+
+export type TripTiming = { mode: 'leaveNow' } | { mode: 'leaveAt' | 'arriveBy'; instant: number };
+
+export interface TripSummaryRequest extends StationPair {
+  timing: TripTiming;
+  /** The journey that the rider picked. Ignored if the timetable has no such journey. */
+  selection?: JourneySelection;
+}
+
+export interface AlternativeRoute {
+  option: RouteOption;
+  /** Minutes by which it arrives before the selected journey. Negative if it arrives later. */
+  gainMinutes: number;
+  /** A station that tells it from the selected route. */
+  viaStationId: string;
+}
+
+export interface PlannedTripSummary extends TripFare {
+  status: 'planned';
+  selected: RouteOption;
+  /** Up to three journeys of the selected route, by departure. */
+  journeys: PlannedJourney[];
+  /** For `leaveNow`: the selection if it has left, else the last to leave in the past 5 minutes. */
+  departedJourney: PlannedJourney | null;
+  /** A route that gains time, or the shortest route while another one is selected. */
+  alternative: AlternativeRoute | null;
+  /** The last journey of the requested service day. Set from 21:00 and when none is left. */
+  lastConnection: PlannedJourney | null;
+  /** No route has a journey left on the requested service day. */
+  isNextServiceDay: boolean;
+  missesArriveBy: boolean;
+}
+
+export type TripSummary = PlannedTripSummary | UnplannedTrip;

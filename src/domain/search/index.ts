@@ -1,1 +1,1 @@
-export {};
+export { searchStations, type StationMatch } from './searchStations';
