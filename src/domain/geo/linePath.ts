@@ -1,5 +1,5 @@
-import { getLine, getLineStations, type Network } from '../network';
 import { memoizeByKey } from '../network/memoize';
+import { getLine, getLineStations, type Network } from '../network/network';
 import { RADIANS_PER_DEGREE } from './distance';
 import type { Coordinates } from './types';
 

@@ -134,16 +134,14 @@ export function findFollowingTimedRoute({ route, day, departAt }: TimedRoute): T
 
 /** Returns `first` and, for each later arrival of its day, the latest start that makes it. */
 export function listTimedRoutesFrom(first: TimedRoute, journeyCount: number): TimedRoute[] {
+  const { route, day } = first;
   const timedRoutes = [first];
-  for (let next = findFollowingTimedRoute(first); next; next = findFollowingTimedRoute(next)) {
-    const lastIndex = timedRoutes.length - 1;
-    if (next.arriveAt > timedRoutes[lastIndex].arriveAt) {
-      if (timedRoutes.length >= journeyCount) {
-        break;
-      }
-      timedRoutes.push(next);
-    } else if (lastIndex > 0) {
-      timedRoutes[lastIndex] = next;
+  let latest = findLatestTimedRoute(route, day, first.arriveAt);
+  while (latest && timedRoutes.length < journeyCount) {
+    const next = findFollowingTimedRoute(latest);
+    latest = next && findLatestTimedRoute(route, day, next.arriveAt);
+    if (latest) {
+      timedRoutes.push(latest);
     }
   }
   return timedRoutes.slice(0, journeyCount);

@@ -40,8 +40,7 @@ const findNearestStation = memoizeByKey((network: Network, place: Place) =>
   getNearestStations(network, place, 1).at(0),
 );
 
-/** Returns the first match of each station, up to `maxCount`, except for stations in `listed`. */
-function addMatch(matches: StationMatch[], match: StationMatch): void {
+function addIfNewStation(matches: StationMatch[], match: StationMatch): void {
   if (!matches.some(({ station }) => station === match.station)) {
     matches.push(match);
   }
@@ -63,7 +62,7 @@ export function searchStations(network: Network, query: string): StationMatch[] 
   const notOpenMatches: StationMatch[] = [];
   for (const { target, text: matchedText } of terms) {
     if (!isPlace(target)) {
-      addMatch(isOpenStation(target) ? openMatches : notOpenMatches, {
+      addIfNewStation(isOpenStation(target) ? openMatches : notOpenMatches, {
         station: target,
         matchedText,
       });
@@ -76,7 +75,7 @@ export function searchStations(network: Network, query: string): StationMatch[] 
     if (nearest) {
       const { station, distanceKm } = nearest;
       const place = { place: target, distanceKm, isBeyondReach: distanceKm > MAX_REACH_KM };
-      addMatch(openMatches, { station, matchedText, place });
+      addIfNewStation(openMatches, { station, matchedText, place });
     }
   }
   return [...openMatches, ...notOpenMatches];
