@@ -10,7 +10,7 @@ const PHONE_SIZE = { width: 390, height: 844 };
 /**
  * Renders a scene's markers without a map. A test drives the view with test ID `map`:
  * `fireEvent(map, 'tap', station)` and `fireEvent(map, 'pan', { center, zoom })`. It reads the
- * scene from `map.props.scene`.
+ * scene, and so the camera, from `map.props.scene`.
  */
 export function FakeMapView({
   scene,
