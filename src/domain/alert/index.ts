@@ -1,1 +1,3 @@
-export {};
+export { ALERT_LIFETIME_MS, isAlertActive, reduceAlert, startAlert } from './alert';
+export { type AlertTrigger, getAlertTriggers } from './triggers';
+export type * from './types';

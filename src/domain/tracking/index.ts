@@ -1,1 +1,20 @@
+export { getNameableStationIds } from './applyNextStation';
+export {
+  getProgressSource,
+  getTrackingView,
+  type TrackingInstruction,
+  type TrackingPhase,
+  type TrackingView,
+} from './getTrackingView';
+export { hasArrived } from './moveProgress';
+export {
+  createProgress,
+  getEventTime,
+  getJourneyStation,
+  getRideLegs,
+  isSameJourney,
+  type ProgressEvent,
+  reduceProgress,
+} from './progress';
+export { getExpectedArrivalAt } from './schedule';
 export type * from './types';

@@ -1,0 +1,10 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+  if (value < minimum) {
+    return minimum;
+  }
+  return value > maximum ? maximum : value;
+}
+
+export function interpolate(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}

@@ -1,0 +1,106 @@
+import { type Coordinates, getDistanceKm, getLinePath } from '../geo';
+import type { Network } from '../network';
+import type { LegStop } from '../routing';
+import { clamp, interpolate } from './arithmetic';
+import type { PathPoint, RidePath } from './types';
+
+const KM_PER_DEGREE = 111.2;
+
+/** The coordinates of a terminus lie up to 170 m from the published alignment. */
+const MAX_OFFSET_KM = 0.25;
+
+/** A train is at a station from this far before it. */
+const ARRIVAL_DISTANCE_KM = 0.1;
+
+/** A train has left a station beyond this distance plus the position's accuracy. */
+const DEPARTURE_DISTANCE_KM = 0.18;
+
+export function buildRidePath(network: Network, lineId: string, stops: LegStop[]): RidePath {
+  const { points, stationPointIndexes } = getLinePath(
+    network,
+    lineId,
+    stops[0].stationId,
+    stops[stops.length - 1].stationId,
+  );
+  let distanceKm = 0;
+  const pathPoints = points.map(({ lat, lon }, index) => {
+    distanceKm += index === 0 ? 0 : getDistanceKm(points[index - 1], { lat, lon });
+    return { lat, lon, distanceKm: Math.round(distanceKm * 1000) / 1000 };
+  });
+  return {
+    points: pathPoints,
+    stopDistancesKm: stationPointIndexes.map(index => pathPoints[index].distanceKm),
+  };
+}
+
+export function getPathLengthKm({ stopDistancesKm }: RidePath): number {
+  return stopDistancesKm[stopDistancesKm.length - 1];
+}
+
+/** Returns the index of the last stop at or before `distanceKm`. */
+export function getLastStopIndex({ stopDistancesKm }: RidePath, distanceKm: number): number {
+  return stopDistancesKm.filter(stopKm => stopKm <= distanceKm).length - 1;
+}
+
+/**
+ * Returns the distance along `path` of its point nearest to `coordinates`, or null when they are far
+ * from it. Near a stop the result is exactly that stop's distance, so that neither the length of a
+ * platform nor GPS noise reads as a departure.
+ */
+export function snapToPath(
+  path: RidePath,
+  coordinates: Coordinates,
+  accuracyKm: number,
+): number | null {
+  const distanceKm = projectOntoPath(path.points, coordinates);
+  if (distanceKm === null) {
+    return null;
+  }
+  const nearStopKm = path.stopDistancesKm.find(
+    stopKm =>
+      distanceKm >= stopKm - ARRIVAL_DISTANCE_KM &&
+      distanceKm <= stopKm + DEPARTURE_DISTANCE_KM + accuracyKm,
+  );
+  return nearStopKm ?? distanceKm;
+}
+
+/** Projects in a plane centred on `origin`, which is exact enough within `MAX_OFFSET_KM`. */
+function projectOntoPath(points: PathPoint[], origin: Coordinates): number | null {
+  const kmPerLonDegree = KM_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
+  let nearestSquaredOffset = MAX_OFFSET_KM * MAX_OFFSET_KM;
+  let nearestDistanceKm: number | null = null;
+  for (let index = 1; index < points.length; index += 1) {
+    const start = points[index - 1];
+    const end = points[index];
+    const startX = (start.lon - origin.lon) * kmPerLonDegree;
+    const startY = (start.lat - origin.lat) * KM_PER_DEGREE;
+    const deltaX = (end.lon - start.lon) * kmPerLonDegree;
+    const deltaY = (end.lat - start.lat) * KM_PER_DEGREE;
+    const squaredLength = deltaX * deltaX + deltaY * deltaY;
+    const fraction =
+      squaredLength === 0 ? 0 : clamp(-(startX * deltaX + startY * deltaY) / squaredLength, 0, 1);
+    const offsetX = startX + fraction * deltaX;
+    const offsetY = startY + fraction * deltaY;
+    const squaredOffset = offsetX * offsetX + offsetY * offsetY;
+    if (squaredOffset < nearestSquaredOffset) {
+      nearestSquaredOffset = squaredOffset;
+      nearestDistanceKm = interpolate(start.distanceKm, end.distanceKm, fraction);
+    }
+  }
+  return nearestDistanceKm;
+}
+
+export function getPathCoordinates({ points }: RidePath, distanceKm: number): Coordinates {
+  const endIndex = points.findIndex(point => point.distanceKm > distanceKm);
+  if (endIndex === -1) {
+    const { lat, lon } = points[points.length - 1];
+    return { lat, lon };
+  }
+  const start = points[endIndex - 1];
+  const end = points[endIndex];
+  const fraction = (distanceKm - start.distanceKm) / (end.distanceKm - start.distanceKm);
+  return {
+    lat: interpolate(start.lat, end.lat, fraction),
+    lon: interpolate(start.lon, end.lon, fraction),
+  };
+}
