@@ -40,7 +40,7 @@ module.exports = [
   { ignores: ['android', 'ios', 'coverage', 'screenshots', 'test-results', 'playwright-report'] },
   ...reactNativeConfig,
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     languageOptions: { parser: typescriptEslint.parser },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

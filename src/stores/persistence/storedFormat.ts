@@ -53,3 +53,21 @@ export function parseRecords<Item>(
   }
   return result;
 }
+
+/** Validates each field of a stored object on its own. A missing or invalid one takes its default. */
+export function parseFields<Value extends object>(
+  schema: z.ZodMiniType<Value>,
+  data: unknown,
+  defaultValue: Value,
+): ParseResult<Value> {
+  const result: ParseResult<Value> = { value: defaultValue, invalidRecords: [] };
+  for (const [key, field] of Object.entries(z.record(z.string(), z.unknown()).parse(data))) {
+    const parsedValue = schema.safeParse({ ...result.value, [key]: field });
+    if (parsedValue.success) {
+      result.value = parsedValue.data;
+    } else {
+      result.invalidRecords.push({ [key]: field });
+    }
+  }
+  return result;
+}

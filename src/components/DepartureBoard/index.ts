@@ -1,0 +1,3 @@
+export * from './DepartureRow';
+export * from './DirectionBoardList';
+export * from './ExpiredTimetableNotice';

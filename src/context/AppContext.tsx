@@ -1,0 +1,26 @@
+import { createContext, useContext } from 'react';
+import type { Services } from '../services/Services';
+import type { Stores } from '../stores/createStores';
+
+export interface AppContextValue {
+  services: Services;
+  stores: Stores;
+}
+
+export const AppContext = createContext<AppContextValue | null>(null);
+
+function useAppContext(): AppContextValue {
+  const value = useContext(AppContext);
+  if (!value) {
+    throw new Error('useServices or useStores was called outside AppContext');
+  }
+  return value;
+}
+
+export function useServices(): Services {
+  return useAppContext().services;
+}
+
+export function useStores(): Stores {
+  return useAppContext().stores;
+}

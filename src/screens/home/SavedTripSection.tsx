@@ -1,0 +1,3 @@
+export function SavedTripSection() {
+  return null;
+}

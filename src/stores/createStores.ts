@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+import { createI18n } from '../i18n';
+import type { PlannerParams } from '../navigation/types';
+import type { Services } from '../services/Services';
+import { createLayoutDirectionController } from './layoutDirection/createLayoutDirectionController';
+import { createLocationStore } from './location/createLocationStore';
+import { createNetworkStore } from './network/createNetworkStore';
+import { createNoticeStore } from './notices/createNoticeStore';
+import { createRecentTripStore } from './recentTrips/createRecentTripStore';
+import { createSavedTripStore } from './savedTrips/createSavedTripStore';
+import { createSettingsStore } from './settings/createSettingsStore';
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Creates the state that outlives a screen, and starts loading it. It needs no mounted screen. */
+export function createStores(services: Services) {
+  const settings = createSettingsStore(services);
+  const i18n = createI18n(settings.getState().value.uiLanguage);
+  settings.subscribe(({ value }) => {
+    if (value.uiLanguage !== i18n.language) {
+      void i18n.changeLanguage(value.uiLanguage);
+    }
+  });
+
+  const network = createNetworkStore(services);
+  const notices = createNoticeStore(services, network);
+  const recentTrips = createRecentTripStore(services.storage);
+  const savedTrips = createSavedTripStore(services);
+  const persistedStores = [settings, savedTrips, recentTrips, notices];
+
+  /** Reads what is unread and writes what is unwritten. Resolves to true when all succeeded. */
+  async function synchronizeAll(): Promise<boolean> {
+    const results = await Promise.all(persistedStores.map(store => store.synchronize()));
+    return results.every(Boolean);
+  }
+
+  return {
+    i18n,
+    layoutDirection: createLayoutDirectionController(services, settings, synchronizeAll),
+    location: createLocationStore(services),
+    network,
+    notices,
+    plannerDraft: createStore<PlannerParams>(() => ({})),
+    recentTrips,
+    savedTrips,
+    settings,
+    persistedStores,
+    synchronizeAll,
+    /** Resolves when the stored state has been read, or has failed to be. */
+    loaded: Promise.all([synchronizeAll(), network.start(), notices.start()]),
+  };
+}

@@ -1,0 +1,6 @@
+export * from './createThemedStyles';
+export * from './motion';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './typography';
+export * from './useInputTextStyle';

@@ -1,0 +1,65 @@
+export type Script = 'latin' | 'telugu' | 'devanagari' | 'arabic';
+type Weight = 'regular' | 'semibold' | 'bold';
+
+export interface VariantStyle {
+  fontSize: number;
+  weight: Weight;
+  isMonospace?: boolean;
+  /** The limit on the system's font scale. Large text grows less, as it does on Android 14. */
+  maxFontScale?: number;
+}
+
+export const TEXT_VARIANTS = {
+  display: { fontSize: 40, weight: 'bold', maxFontScale: 1.3 },
+  headline: { fontSize: 32, weight: 'bold', maxFontScale: 1.2 },
+  title: { fontSize: 26, weight: 'bold', maxFontScale: 1.3 },
+  metric: { fontSize: 22, weight: 'bold', maxFontScale: 1.6 },
+  heading: { fontSize: 17, weight: 'bold', maxFontScale: 1.8 },
+  bodyStrong: { fontSize: 16, weight: 'semibold' },
+  body: { fontSize: 15, weight: 'regular' },
+  label: { fontSize: 14, weight: 'semibold' },
+  caption: { fontSize: 13.5, weight: 'regular' },
+  tag: { fontSize: 12, weight: 'semibold' },
+  time: { fontSize: 13, weight: 'regular', isMonospace: true, maxFontScale: 1.6 },
+  overline: { fontSize: 12, weight: 'regular', isMonospace: true },
+} satisfies Record<string, VariantStyle>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export const MONOSPACE_FONT = 'JetBrainsMono-Regular';
+
+/** One family per weight: with `fontWeight`, Android would fall back to the system font. */
+export const FONT_FAMILIES: Record<Script, Record<Weight, string>> = {
+  latin: {
+    regular: 'BricolageGrotesque-Regular',
+    semibold: 'BricolageGrotesque-SemiBold',
+    bold: 'BricolageGrotesque-Bold',
+  },
+  telugu: {
+    regular: 'NotoSansTelugu-Regular',
+    semibold: 'NotoSansTelugu-Bold',
+    bold: 'NotoSansTelugu-Bold',
+  },
+  devanagari: {
+    regular: 'NotoSansDevanagari-Regular',
+    semibold: 'NotoSansDevanagari-Bold',
+    bold: 'NotoSansDevanagari-Bold',
+  },
+  arabic: {
+    regular: 'NotoNaskhArabic-Regular',
+    semibold: 'NotoNaskhArabic-Bold',
+    bold: 'NotoNaskhArabic-Bold',
+  },
+};
+
+export const LINE_HEIGHT_RATIOS: Record<Script, number> = {
+  latin: 1.3,
+  telugu: 1.55,
+  devanagari: 1.55,
+  arabic: 1.7,
+};
+
+export function getFontSize(variant: TextVariant, fontScale: number): number {
+  const { fontSize, maxFontScale = 2 }: VariantStyle = TEXT_VARIANTS[variant];
+  return fontSize * Math.min(fontScale, maxFontScale);
+}
