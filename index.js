@@ -1,0 +1,5 @@
+import { config } from './src/config';
+import { registerApp } from './src/registerApp';
+import { createPhoneServices } from './src/services/createPhoneServices';
+
+registerApp(createPhoneServices(config));
