@@ -1,6 +1,7 @@
+import { SponsorAd } from '../../components/AdSlot/SponsorAd';
 import type { AdProvider } from './AdProvider';
 
 /** Creates a provider that shows the sponsor banners of the network document. */
 export function createSponsorAdProvider(): AdProvider {
-  return { Banner: () => null };
+  return { Banner: SponsorAd };
 }
