@@ -1,6 +1,6 @@
 import type { FareSlab, Interchange, Line, Phase, PhaseRoute } from '../../../src/domain';
 
-export type Names = [english: string, telugu: string, hindi: string, urdu: string];
+type Names = [english: string, telugu: string, hindi: string, urdu: string];
 
 /** Names in the four scripts, then any other spellings that search should match. */
 export type NamesAndAliases = [...Names, ...aliases: string[]];
