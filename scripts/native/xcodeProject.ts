@@ -22,7 +22,7 @@ interface ProjectFile {
   type: string | undefined;
 }
 
-export interface XcodeProject {
+interface XcodeProject {
   /** Every referenced file, except those that CocoaPods, the SDK or the build supplies. */
   referencedFiles: ProjectFile[];
   sourceFiles: ProjectFile[];

@@ -56,10 +56,6 @@ nativeModules.MLRNLocationModule.onUpdate.mockImplementation(listener =>
 
 Object.assign(NativeModules, nativeModules);
 
-export function clearNativeStorage() {
-  storedValues.clear();
-}
-
 export function emitMapLibrePosition(position: object | null) {
   DeviceEventEmitter.emit('MLRNLocationModule.onUpdate', position);
 }
