@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusLabel } from '../../src/components/StatusLabel';
 import { Text } from '../../src/components/Text';
@@ -12,11 +11,10 @@ export function createFakeAdProvider(mode: keyof typeof BANNERS = 'placeholder')
 }
 
 function PlaceholderBanner() {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View accessible style={styles.placeholder}>
-      <StatusLabel label={t('feeds.ad')} />
+      <StatusLabel label="Ad" />
       <Text variant="overline" color="textSecondary" isScalable={false} style={styles.text}>
         Banner slot, collapses when empty
       </Text>

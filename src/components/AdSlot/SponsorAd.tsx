@@ -5,17 +5,15 @@ import { useServices } from '../../context/AppContext';
 import { getServiceDate } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useTimedValue } from '../../hooks/useTimedValue';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { ScalingPressable } from '../ScalingPressable';
-import { StatusLabel } from '../StatusLabel';
 import { Text } from '../Text';
 
 /** Shows the first sponsor banner of the network document that has not expired. */
 export function SponsorAd() {
   const { t } = useTranslation();
   const { device } = useServices();
-  const { isLargeText } = useTheme();
   const styles = useStyles();
   const serviceDate = useTimedValue(getServiceDate);
   const banner = useNetwork().document.sponsorBanners?.find(item => item.expiresOn >= serviceDate);
@@ -32,23 +30,22 @@ export function SponsorAd() {
     device.openUrl(url).catch(() => setFailedUrl(url));
   }
 
-  // The slot does not scroll, so the line limits keep a long ad from displacing the content.
+  // The slot does not scroll, so an ad that grew with the font scale would displace the content.
   return (
     <ScalingPressable
       role="link"
       aria-label={t('feeds.adLabel', { sponsor: sponsorName, text })}
       onPress={handlePress}
       style={styles.banner}>
-      <StatusLabel label={t('feeds.ad')} />
       <View style={styles.texts}>
-        <Text variant="tag" numberOfLines={1}>
-          {t('feeds.operatorText', { text: sponsorName })}
+        <Text variant="tag" isScalable={false}>
+          {t('feeds.adHeading', { sponsor: sponsorName })}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 1 : 2}>
+        <Text variant="caption" color="textSecondary" isScalable={false}>
           {t('feeds.operatorText', { text })}
         </Text>
       </View>
-      {!isLargeText && <Icon name="open-in-new" size={18} color="textSecondary" />}
+      <Icon name="open-in-new" size={18} color="textSecondary" />
     </ScalingPressable>
   );
 }
@@ -59,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,8 +1,9 @@
 import { defineMessages } from '../defineMessages';
 
+/** `operatorText` passes the operator's own words through the direction isolation of values. */
 export const feedsMessages = defineMessages({
   en: {
-    ad: 'Ad',
+    adHeading: 'Ad · {{sponsor}}',
     adLabel: 'Advertisement from {{sponsor}}: {{text}}',
     adLinkFailed: 'Couldn’t open the link.',
     noticeTitle: 'Service notice',
@@ -10,7 +11,7 @@ export const feedsMessages = defineMessages({
     operatorText: '{{text}}',
   },
   te: {
-    ad: 'ప్రకటన',
+    adHeading: 'ప్రకటన · {{sponsor}}',
     adLabel: '{{sponsor}} ప్రకటన: {{text}}',
     adLinkFailed: 'లింక్ తెరవలేకపోయాం.',
     noticeTitle: 'మెట్రో సూచన',
@@ -18,7 +19,7 @@ export const feedsMessages = defineMessages({
     operatorText: '{{text}}',
   },
   ur: {
-    ad: 'اشتہار',
+    adHeading: 'اشتہار · {{sponsor}}',
     adLabel: '{{sponsor}} کا اشتہار: {{text}}',
     adLinkFailed: 'لنک نہیں کھل سکا۔',
     noticeTitle: 'میٹرو کی اطلاع',
