@@ -1,11 +1,9 @@
+import { getTrainTrip, type Network, type VehiclePosition } from '../../src/domain';
 import {
-  getDistanceKm,
-  getLinePath,
-  getTrainTrip,
-  type Coordinates,
-  type Network,
-  type VehiclePosition,
-} from '../../src/domain';
+  buildRidePath,
+  getPathCoordinates,
+  getPathLengthKm,
+} from '../../src/domain/tracking/ridePath';
 
 /**
  * Returns the record that a punctual train would send at `instant`, or null for an unknown trip.
@@ -23,25 +21,13 @@ export function getScheduledPosition(
   const { lineId, stops } = trip;
   const departedCount = stops.slice(1, -1).filter(stop => stop.departAt <= instant).length;
   const [from, to] = stops.slice(departedCount);
-  const fraction = (instant - from.departAt) / (to.arriveAt - from.departAt);
-  const { points } = getLinePath(network, lineId, from.stationId, to.stationId);
-  const currentStationId = fraction >= 1 ? to.stationId : from.stationId;
-  return { tripId, lineId, ...interpolate(points, fraction), currentStationId, timestamp: instant };
-}
-
-function interpolate(points: Coordinates[], fraction: number): Coordinates {
-  const lengthsKm = points.slice(1).map((point, index) => getDistanceKm(points[index], point));
-  let remainingKm = Math.max(0, fraction) * lengthsKm.reduce((sum, lengthKm) => sum + lengthKm);
-  for (const [index, lengthKm] of lengthsKm.entries()) {
-    if (remainingKm < lengthKm) {
-      const [start, end] = points.slice(index);
-      const ratio = remainingKm / lengthKm;
-      return {
-        lat: start.lat + (end.lat - start.lat) * ratio,
-        lon: start.lon + (end.lon - start.lon) * ratio,
-      };
-    }
-    remainingKm -= lengthKm;
-  }
-  return points[points.length - 1];
+  const fraction = Math.max(0, instant - from.departAt) / (to.arriveAt - from.departAt);
+  const path = buildRidePath(network, lineId, [from, to]);
+  return {
+    tripId,
+    lineId,
+    ...getPathCoordinates(path, fraction * getPathLengthKm(path)),
+    currentStationId: fraction >= 1 ? to.stationId : from.stationId,
+    timestamp: instant,
+  };
 }

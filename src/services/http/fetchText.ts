@@ -1,4 +1,4 @@
-export interface FetchLimits {
+interface FetchLimits {
   /** Covers the whole request, body included. */
   timeoutMs: number;
   maxBytes: number;

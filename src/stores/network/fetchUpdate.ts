@@ -3,7 +3,7 @@ import { buildNetwork, parseNetworkDocument, type Network } from '../../domain';
 import { networkDocumentSchema } from '../../domain/network/networkSchema';
 import type { NetworkDataSource } from '../../services/networkData/NetworkDataSource';
 
-export type FetchedUpdate =
+type FetchedUpdate =
   | { status: 'available'; network: Network }
   | { status: 'upToDate' | 'unreachable' | 'tooLarge' | 'invalid' };
 
