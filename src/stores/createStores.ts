@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createI18n } from '../i18n';
 import type { PlannerParams } from '../navigation/types';
 import type { Services } from '../services/Services';
+import { createAlertController } from './alert/createAlertController';
 import { createLayoutDirectionController } from './layoutDirection/createLayoutDirectionController';
 import { createLocationStore } from './location/createLocationStore';
 import { createNetworkStore } from './network/createNetworkStore';
@@ -23,10 +24,11 @@ export function createStores(services: Services) {
   });
 
   const network = createNetworkStore(services);
+  const alert = createAlertController({ services, networkStore: network, settings, i18n });
   const notices = createNoticeStore(services, network);
   const recentTrips = createRecentTripStore(services.storage);
   const savedTrips = createSavedTripStore(services);
-  const persistedStores = [settings, savedTrips, recentTrips, notices];
+  const persistedStores = [settings, savedTrips, recentTrips, notices, alert.store];
 
   /** Reads what is unread and writes what is unwritten. Resolves to true when all succeeded. */
   async function synchronizeAll(): Promise<boolean> {
@@ -35,6 +37,7 @@ export function createStores(services: Services) {
   }
 
   return {
+    alert,
     i18n,
     layoutDirection: createLayoutDirectionController(services, settings, synchronizeAll),
     location: createLocationStore(services),
@@ -47,6 +50,6 @@ export function createStores(services: Services) {
     persistedStores,
     synchronizeAll,
     /** Resolves when the stored state has been read, or has failed to be. */
-    loaded: Promise.all([synchronizeAll(), network.start(), notices.start()]),
+    loaded: Promise.all([synchronizeAll(), network.start(), notices.start(), alert.start()]),
   };
 }

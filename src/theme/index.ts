@@ -3,4 +3,4 @@ export * from './motion';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './typography';
-export * from './useInputTextStyle';
+export * from './useTextInputProps';

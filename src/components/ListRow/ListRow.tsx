@@ -4,7 +4,7 @@ import { createThemedStyles, spacing, type TextVariant } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
-interface ListRowContentProps {
+export interface ListRowContentProps {
   title: ReactNode;
   titleVariant?: TextVariant;
   /** Badges or labels after the title. They wrap below it when the row is narrow. */

@@ -17,7 +17,7 @@ import { SHEET_PROPS } from './sheetProps';
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** False where a stray tap or drag would discard typed text, or where the content scrolls itself. */
+  /** False where a stray tap or drag would discard typed text. */
   isDismissibleByGesture?: boolean;
   children: ReactNode;
 }
@@ -46,8 +46,7 @@ export function Sheet({ title, onClose, isDismissibleByGesture = true, children 
     <BottomSheet
       {...SHEET_PROPS}
       topInset={insets.top}
-      enablePanDownToClose
-      enableContentPanningGesture={isDismissibleByGesture}
+      enablePanDownToClose={isDismissibleByGesture}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
       onClose={onClose}>

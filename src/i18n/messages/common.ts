@@ -1,6 +1,5 @@
 import { defineMessages } from '../defineMessages';
 
-// \u200f, the right-to-left mark, sets the direction of an Urdu message that has no Urdu letter.
 export const commonMessages = defineMessages({
   en: {
     appName: 'Manzil',
@@ -193,8 +192,8 @@ export const commonMessages = defineMessages({
     goHome: 'ہوم پر جائیں',
     planTrip: 'سفر کا منصوبہ بنائیں',
     tabs: { Home: 'ہوم', Lines: 'لائنیں', Map: 'نقشہ' },
-    captionPair: '\u200f{{first}} · {{second}}',
-    fromTo: '\u200f{{from}} ← {{to}}',
+    captionPair: '{{first}} · {{second}}',
+    fromTo: '{{from}} ← {{to}}',
     fromToLabel: '{{from}} سے {{to}} تک',
     kilometers: '{{distance}} کلومیٹر',
     approximate: 'تقریباً {{distance}}',
@@ -211,7 +210,7 @@ export const commonMessages = defineMessages({
       to: '{{station}} کی طرف',
       now: 'ابھی',
       then: 'پھر {{times}}',
-      listSeparator: '،\u200f ',
+      listSeparator: '، ',
       lastTrain: 'آخری ٹرین',
       endsBefore: '{{station}} تک نہیں جاتی',
       ended: 'آج اور کوئی ٹرین نہیں – پہلی ٹرین {{time}} پر',

@@ -6,7 +6,7 @@ import {
   Divider,
   Icon,
   Text,
-  TextButton,
+  CardFooter,
   type IconName,
 } from '../../components';
 import { joinLabel } from '../../i18n';
@@ -68,12 +68,7 @@ export function StationCardBoard({ stationId, action }: StationCardBoardProps) {
       <Divider />
       <DirectionBoardList stationId={stationId} />
       <Divider />
-      <View style={styles.footer}>
-        <Text variant="overline" color="textSecondary">
-          {t('common.board.scheduled')}
-        </Text>
-        <TextButton {...action} />
-      </View>
+      <CardFooter caption={t('common.board.scheduled')} action={action} />
     </>
   );
 }
@@ -91,13 +86,4 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
 });

@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, ScreenFooter } from '../../components';
 import { useStores } from '../../context/AppContext';
+import type { StationPair, TripTiming } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import type { ScreenProps } from '../../navigation/types';
-import type { RecentTrip } from '../../stores/recentTrips/createRecentTripStore';
 import { NearestOriginChip } from './NearestOriginChip';
 import { RecentTripSection } from './RecentTripSection';
 import { TimePickerSheet } from './TimePickerSheet';
-import { TimingSection, type Timing } from './TimingSection';
+import { TimingSection } from './TimingSection';
 import { TripEndsCard } from './TripEndsCard';
 
 export function PlannerScreen({ navigation, route }: ScreenProps<'Planner'>) {
   const { t } = useTranslation();
   const { recentTrips } = useStores();
   const { stationsById } = useNetwork();
-  const [timing, setTiming] = useState<Timing>({ mode: 'leaveNow' });
+  const [timing, setTiming] = useState<TripTiming>({ mode: 'leaveNow' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { originId, destinationId } = route.params ?? {};
   const trip =
@@ -23,7 +23,7 @@ export function PlannerScreen({ navigation, route }: ScreenProps<'Planner'>) {
   const canFindRoute =
     trip !== null && stationsById.has(trip.originId) && stationsById.has(trip.destinationId);
 
-  function openTrip(tripEnds: RecentTrip) {
+  function openTrip(tripEnds: StationPair) {
     void recentTrips.addTrip(tripEnds);
     const timingParams = timing.mode === 'leaveNow' ? {} : { [timing.mode]: timing.instant };
     navigation.navigate('Trip', { ...tripEnds, ...timingParams });

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Card, IconTile, ListRow, Section, SegmentedControl, Text } from '../../components';
 import { useServices } from '../../context/AppContext';
-import { HOUR_MS, MINUTE_MS } from '../../domain';
+import { HOUR_MS, MINUTE_MS, type TripTiming } from '../../domain';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { formatDay, formatTime } from '../../i18n';
 import { MINUTE_STEP } from './TimePickerSheet';
 
 const MODES = ['leaveNow', 'leaveAt', 'arriveBy'] as const;
 
-export type Timing = { mode: 'leaveNow' } | { mode: 'leaveAt' | 'arriveBy'; instant: number };
-
 interface TimingSectionProps {
-  timing: Timing;
-  onChange: (timing: Timing) => void;
+  timing: TripTiming;
+  onChange: (timing: TripTiming) => void;
   onOpenPicker: () => void;
 }
 
@@ -33,7 +31,7 @@ export function TimingSection({ timing, onChange, onOpenPicker }: TimingSectionP
       }),
   );
 
-  function handleModeChange(mode: Timing['mode']) {
+  function handleModeChange(mode: TripTiming['mode']) {
     if (mode === 'leaveNow') {
       onChange({ mode });
       return;

@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { BackButton, IconButton } from '../../components';
-import {
-  createThemedStyles,
-  radii,
-  shadows,
-  spacing,
-  useInputTextStyle,
-  useTheme,
-} from '../../theme';
+import { createThemedStyles, radii, shadows, spacing, useTextInputProps } from '../../theme';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -20,28 +13,27 @@ interface SearchFieldProps {
 export function SearchField({ placeholder, query, onChange, onSubmit }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, colorScheme } = useTheme();
-  const textStyle = useInputTextStyle(query || placeholder);
+  const inputProps = useTextInputProps(query || placeholder);
 
   return (
     <View style={styles.field}>
       <BackButton variant="plain" />
       <TextInput
+        {...inputProps}
         role="searchbox"
         aria-label={placeholder}
         autoFocus
         autoCorrect={false}
         autoCapitalize="none"
-        allowFontScaling={false}
+
         enterKeyHint="search"
-        keyboardAppearance={colorScheme}
+
         placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+
         value={query}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
-        style={[styles.input, textStyle]}
+        style={[inputProps.style, styles.input]}
       />
       {query !== '' && (
         <IconButton
