@@ -1,9 +1,10 @@
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Geometry } from 'geojson';
-import { toWorldPoint } from '../../src/map/projection';
 import { TILE_SET } from '../../src/map/tileSet';
 import type { TileLayerName } from '../../src/map/tileSet';
+import { listTiles, listZooms } from './listTiles';
+import type { TileId } from './listTiles';
 
 export interface TileFeature {
   geometry: Geometry;
@@ -13,29 +14,9 @@ export interface TileFeature {
 
 export type TileLayers = Record<TileLayerName, TileFeature[]>;
 
-interface TileId {
-  zoom: number;
-  x: number;
-  y: number;
-}
-
 /** The highest zoom gets a finer grid, because MapLibre magnifies it. */
 function getExtent(zoom: number): number {
   return zoom === TILE_SET.maxZoom ? 4096 : 2048;
-}
-
-function getRange(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
-}
-
-function listZoomTiles(zoom: number): TileId[] {
-  const [west, south, east, north] = TILE_SET.bounds;
-  const topLeft = toWorldPoint({ lat: north, lon: west });
-  const bottomRight = toWorldPoint({ lat: south, lon: east });
-  const toIndex = (value: number) => Math.floor(value * 2 ** zoom);
-  return getRange(toIndex(topLeft.x), toIndex(bottomRight.x)).flatMap(x =>
-    getRange(toIndex(topLeft.y), toIndex(bottomRight.y)).map(y => ({ zoom, x, y })),
-  );
 }
 
 function createIndex(features: readonly TileFeature[], zoom: number): GeoJSONVT {
@@ -53,11 +34,11 @@ function createIndex(features: readonly TileFeature[], zoom: number): GeoJSONVT 
 
 /** Encodes every tile within the bounds, empty ones too, so that no request fails. */
 export function encodeTiles(layers: TileLayers): (TileId & { data: Uint8Array })[] {
-  return getRange(TILE_SET.minZoom, TILE_SET.maxZoom).flatMap(zoom => {
+  return listZooms().flatMap(zoom => {
     const indexes = Object.entries(layers).map(
       ([name, features]) => [name, createIndex(features, zoom)] as const,
     );
-    return listZoomTiles(zoom).map(({ x, y }) => {
+    return listTiles(zoom).map(({ x, y }) => {
       const tileLayers = Object.fromEntries(
         indexes.map(([name, index]) => [name, index.getTile(zoom, x, y) ?? { features: [] }]),
       );

@@ -15,8 +15,8 @@ export function readLayers(geoDirectory: string, stations: readonly Coordinates[
 
   return {
     green: selectAreas(readFeatures('green')),
-    water: selectAreas(readFeatures('water')),
     waterways: selectLines(readFeatures('waterways'), { river: 8, canal: 12, stream: 12 }),
+    water: selectAreas(readFeatures('water')),
     runways: selectLines(readFeatures('airports'), { runway: 9 }),
     streets: selectStreets(readFeatures('streets'), stations),
     roads: selectLines(readFeatures('roads'), {
