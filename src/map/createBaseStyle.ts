@@ -57,6 +57,13 @@ function matchRoadKind(
   return ['match', ['get', 'kind'], 'tertiary', tertiary, 'secondary', secondary, major];
 }
 
+const ROAD_WIDTH = interpolateByZoom(
+  [8, matchRoadKind(0.7, 0.3, 0.2)],
+  [11, matchRoadKind(1.8, 1, 0.5)],
+  [14, matchRoadKind(6, 4.5, 3)],
+  [16, matchRoadKind(16, 12, 9)],
+);
+
 /** The style has no symbol layer, so it needs no glyphs or sprites, and requests only `tileUrl`. */
 export function createBaseStyle(palette: MapPalette, tileUrl: string): StyleSpecification {
   return {
@@ -89,17 +96,18 @@ export function createBaseStyle(palette: MapPalette, tileUrl: string): StyleSpec
       createLineLayer('streets', {
         'line-color': palette.street,
         'line-opacity': STREET_OPACITY,
-        'line-width': interpolateByZoom([12, 0.4], [14, 1.4], [16, 5]),
+        'line-width': interpolateByZoom([12, 0.4], [14, 1.8], [16, 5]),
       }),
-      createLineLayer('roads', {
-        'line-color': palette.road,
-        'line-width': interpolateByZoom(
-          [8, matchRoadKind(0.7, 0.3, 0.2)],
-          [11, matchRoadKind(1.8, 1, 0.5)],
-          [14, matchRoadKind(6, 4.5, 3)],
-          [16, matchRoadKind(16, 12, 9)],
-        ),
-      }),
+      {
+        ...createLineLayer('roads', {
+          'line-color': palette.roadOutline,
+          'line-gap-width': ROAD_WIDTH,
+          'line-width': interpolateByZoom([12.5, 0], [14.5, 1]),
+        }),
+        id: 'road-outlines',
+        minzoom: 12.5,
+      },
+      createLineLayer('roads', { 'line-color': palette.road, 'line-width': ROAD_WIDTH }),
       createLineLayer('railways', {
         'line-color': palette.railway,
         'line-opacity': matchKind('main', 0.8, 0.35),

@@ -91,9 +91,9 @@ function createDotLayers(palette: MapPalette): OverlayLayer[] {
         'circle-stroke-width': RAIL_RING_WIDTH - 1,
       },
     },
-    createDotLayer('stop', palette.stationFill, FEATURE_COLOR),
-    createDotLayer('ring', palette.stationFill, palette.stationRing),
-    createDotLayer('selected', palette.stationFill, palette.stationRing),
+    createDotLayer('stop', palette.stopFill, FEATURE_COLOR),
+    createDotLayer('ring', palette.ringFill, palette.stationRing),
+    createDotLayer('selected', palette.ringFill, palette.stationRing),
   ];
 }
 

@@ -4,6 +4,7 @@ import type { CSSProperties } from 'react';
 import { toLngLat } from '../../../src/map/projection';
 import type { MapOverlay } from '../../../src/map/types';
 import type { MapViewProps } from '../../../src/services/map/MapViewProps';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/services/map/useTapDetector';
 import { createMap } from './createMap';
 import { PreviewMarker } from './PreviewMarker';
 
@@ -35,7 +36,12 @@ export function PreviewMapView(props: MapViewProps) {
     }
     const newMap = createMap({ container, scene: getProps().scene, camera });
     newMap.on('style.load', () => setMap(newMap));
-    newMap.on('click', ({ point }) => getProps().onPress({ x: point.x, y: point.y }));
+    let clickTimer: number | undefined;
+    newMap.on('click', ({ point: { x, y } }) => {
+      clearTimeout(clickTimer);
+      clickTimer = window.setTimeout(() => getProps().onPress({ x, y }), DOUBLE_TAP_TIMEOUT_MS);
+    });
+    newMap.on('dblclick', () => clearTimeout(clickTimer));
     newMap.on('movestart', ({ originalEvent }) => originalEvent && getProps().onGestureStart());
     newMap.on('moveend', () => {
       const { lat, lng } = newMap.getCenter();
@@ -44,6 +50,7 @@ export function PreviewMapView(props: MapViewProps) {
     newMap.on('render', () => (container.dataset.isIdle = 'false'));
     newMap.on('idle', () => (container.dataset.isIdle = 'true'));
     return () => {
+      clearTimeout(clickTimer);
       setMap(null);
       newMap.remove();
     };

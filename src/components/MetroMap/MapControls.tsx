@@ -1,6 +1,7 @@
-import { Linking, Pressable, StyleSheet, View } from 'react-native';
+import { Linking, Pressable, View } from 'react-native';
 import type { ScreenRect, ScreenSize } from '../../map/types';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useMapPalette } from './useMapPalette';
@@ -16,6 +17,7 @@ const ATTRIBUTION_WIDTH = 216;
 const ATTRIBUTION_HIT_SLOP = { top: spacing.lg, bottom: spacing.lg };
 
 export interface RecenterAction {
+  icon: IconName;
   label: string;
   onPress: () => void;
 }
@@ -32,7 +34,7 @@ export function getControlRects(
   isRightToLeft: boolean,
 ): ScreenRect[] {
   const bottom = height - bottomInset;
-  const buttonSize = MIN_TOUCH_SIZE + spacing.gutter;
+  const buttonSize = MIN_TOUCH_SIZE + spacing.xl;
   const attributionWidth = ATTRIBUTION_WIDTH + spacing.gutter;
   const attribution = {
     x: isRightToLeft ? width - attributionWidth : 0,
@@ -57,6 +59,7 @@ function openLink(url: string) {
 /** The attribution and the recentre button, above whatever covers the bottom of the map. */
 export function MapControls({ bottomInset, recenterAction }: MapControlsProps) {
   const palette = useMapPalette();
+  const styles = useStyles();
   return (
     <>
       <View
@@ -75,14 +78,14 @@ export function MapControls({ bottomInset, recenterAction }: MapControlsProps) {
       </View>
       {recenterAction && (
         <View style={[styles.button, { bottom: bottomInset + spacing.gutter }]}>
-          <IconButton icon="crosshairs-gps" variant="floating" {...recenterAction} />
+          <IconButton variant="floating" {...recenterAction} />
         </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   attribution: {
     position: 'absolute',
     start: spacing.gutter - spacing.xs,
@@ -92,5 +95,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   credit: { fontSize: 9, lineHeight: ATTRIBUTION_HEIGHT - 4 },
-  button: { position: 'absolute', end: spacing.gutter },
-});
+  button: {
+    position: 'absolute',
+    end: spacing.gutter,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

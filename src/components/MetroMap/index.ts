@@ -1,1 +1,3 @@
 export * from './MetroMap';
+export type { RecenterAction } from './MapControls';
+export * from './useMapPalette';

@@ -17,6 +17,7 @@ import {
 import type { RouteLeg } from '../../map/content/createTripContent';
 import type { MapInsets } from '../../map/types';
 import { MetroMap } from '../MetroMap';
+import type { RecenterAction } from '../MetroMap';
 import { TRAIN_MARKER_RADIUS, TrainMarker } from './TrainMarker';
 
 /** Just under the second between two positions, so that each transition ends. */
@@ -78,7 +79,8 @@ export function TripMap({ legs, padding, isInteractive, train, style }: TripMapP
     transitionMs: isMotionReduced ? 0 : TRAIN_MOTION.durationMs,
     content: <TrainMarker color={getLine(network, train.lineId).colorHex} />,
   };
-  const recenterAction = {
+  const recenterAction: RecenterAction = {
+    icon: train ? 'crosshairs-gps' : 'arrow-expand-all',
     label: t(train ? 'map.followTrain' : 'map.showRoute'),
     onPress: () => setIsPanned(false),
   };

@@ -3,53 +3,21 @@ import { getDotRadius } from '../dots';
 import { createProjection } from '../projection';
 import type { MapInsets, ScreenPoint, ScreenRect, Viewport } from '../types';
 import { createLineGrid } from './createLineGrid';
-import { CELL_SIZE, createOccupancyGrid } from './createOccupancyGrid';
+import { createOccupancyGrid } from './createOccupancyGrid';
+import type { OccupancyGrid } from './createOccupancyGrid';
 import { getLabelBox } from './getLabelBox';
 import type { LabelBox, LabelSettings } from './getLabelBox';
-import {
-  CENTER_PLACEMENT,
-  getLabelRect,
-  getOffset,
-  getSquare,
-  inflateRect,
-  SIDE_PLACEMENTS,
-} from './placements';
+import { getLabelRule } from './labelRules';
+import type { LabelRule } from './labelRules';
+import { getLabelRect, getOffset, getSquare, inflateRect } from './placements';
 import type { Placement } from './placements';
 
 /** Each label is a native view that the map moves on every frame. */
-export const MAX_LABEL_COUNT = 40;
-
+const MAX_LABEL_COUNT = 40;
 const EDGE_MARGIN = 4;
+const MAX_DOT_RADIUS = 16;
 
-interface LabelRule {
-  minZoom: number;
-  placements: readonly Placement[];
-  /** The distances from the dot's edge to try. */
-  gaps: readonly number[];
-  /** The clear space that the label needs around itself. */
-  margin: number;
-  canCrossLines: boolean;
-}
-
-const SIDE_RULE: LabelRule = {
-  minZoom: 0,
-  placements: SIDE_PLACEMENTS,
-  gaps: [CELL_SIZE],
-  margin: 0,
-  canCrossLines: false,
-};
-
-const LABEL_RULES = {
-  key: { ...SIDE_RULE, gaps: [CELL_SIZE, 11, 18], canCrossLines: true },
-  optional: SIDE_RULE,
-  none: { ...SIDE_RULE, minZoom: Infinity },
-  busCluster: { ...SIDE_RULE, placements: [CENTER_PLACEMENT, ...SIDE_PLACEMENTS], gaps: [6, 14] },
-  railStation: { ...SIDE_RULE, minZoom: 13.5 },
-  busStop: { ...SIDE_RULE, minZoom: 14 },
-  area: { ...SIDE_RULE, placements: [CENTER_PLACEMENT], margin: 16 },
-} satisfies Record<string, LabelRule>;
-
-export interface LabelLayoutInput extends MapContent {
+interface LabelLayoutInput extends MapContent {
   viewport: Viewport;
   insets: MapInsets;
   /** Controls and markers that labels must not touch. */
@@ -65,56 +33,51 @@ export interface PlacedLabel {
   rect: ScreenRect;
 }
 
-/**
- * Places the labels of `features`, earlier ones first, so that none touches another label, a dot,
- * an obstacle or an inset.
- */
-export function layoutLabels(input: LabelLayoutInput): PlacedLabel[] {
-  const { viewport, insets, settings } = input;
-  const project = createProjection(viewport);
-  const lineGrid = createLineGrid(input.paths, project, viewport);
-  const takenGrid = createOccupancyGrid(viewport);
-  input.obstacles.forEach(takenGrid.add);
+interface Candidate {
+  feature: MapFeature;
+  point: ScreenPoint;
+  radius: number;
+  rule: LabelRule;
+}
 
-  function isVisible(x: number, y: number): boolean {
-    return (
-      x >= EDGE_MARGIN &&
-      x <= viewport.width - EDGE_MARGIN &&
-      y >= insets.top + EDGE_MARGIN &&
-      y <= viewport.height - insets.bottom - EDGE_MARGIN
-    );
+interface Space {
+  bounds: ScreenRect;
+  takenGrid: OccupancyGrid;
+  lineGrid: OccupancyGrid;
+}
+
+function containsPoint(rect: ScreenRect, { x, y }: ScreenPoint): boolean {
+  return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
+}
+
+function containsRect(outer: ScreenRect, inner: ScreenRect): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
+  );
+}
+
+function placeLabel(
+  { feature, point, radius, rule }: Candidate,
+  settings: LabelSettings,
+  { bounds, takenGrid, lineGrid }: Space,
+): PlacedLabel | null {
+  // This spares measuring most areas at city zoom.
+  if (rule.margin > 0 && takenGrid.intersects(getSquare(point, rule.margin))) {
+    return null;
   }
-
-  const candidates: { feature: MapFeature; point: ScreenPoint; radius: number }[] = [];
-  for (const feature of input.features) {
-    const point = project(feature.worldPoint);
-    const radius = getDotRadius(feature, viewport.zoom);
-    if (radius > 0) {
-      takenGrid.add(getSquare(point, radius));
-    }
-    if (isVisible(point.x, point.y)) {
-      candidates.push({ feature, point, radius });
-    }
+  const box = getLabelBox(feature, settings);
+  if (!box) {
+    return null;
   }
-
-  function placeLabel({ feature, point, radius }: (typeof candidates)[number]) {
-    const rule: LabelRule = LABEL_RULES[feature.kind === 'station' ? feature.label : feature.kind];
-    const box = viewport.zoom >= rule.minZoom && getLabelBox(feature, settings);
-    if (!box) {
-      return null;
-    }
-    let crossingLabel: PlacedLabel | null = null;
-    for (const gap of rule.gaps) {
-      for (const placement of rule.placements) {
-        const offset = getOffset(placement, radius + gap);
-        const rect = getLabelRect(point, box, placement, offset);
-        if (
-          !isVisible(rect.x, rect.y) ||
-          !isVisible(rect.x + rect.width, rect.y + rect.height) ||
-          takenGrid.intersects(inflateRect(rect, rule.margin))
-        ) {
-          continue;
-        }
+  let crossingLabel: PlacedLabel | null = null;
+  for (const gap of rule.gaps) {
+    for (const placement of rule.placements) {
+      const offset = getOffset(placement, radius + gap);
+      const rect = getLabelRect(point, box, placement, offset);
+      if (containsRect(bounds, rect) && !takenGrid.intersects(inflateRect(rect, rule.margin))) {
         const label = { feature, box, placement, offset, rect };
         if (!lineGrid.intersects(rect)) {
           return label;
@@ -122,14 +85,48 @@ export function layoutLabels(input: LabelLayoutInput): PlacedLabel[] {
         crossingLabel ??= label;
       }
     }
-    return rule.canCrossLines ? crossingLabel : null;
+  }
+  return rule.canCrossLines ? crossingLabel : null;
+}
+
+/**
+ * Places the labels of `features`, earlier ones first, so that none touches another label, a dot,
+ * an obstacle or an inset.
+ */
+export function layoutLabels(input: LabelLayoutInput): PlacedLabel[] {
+  const { viewport, insets } = input;
+  const { width, height, zoom } = viewport;
+  const project = createProjection(viewport);
+  const visibleRect = { x: 0, y: insets.top, width, height: height - insets.top - insets.bottom };
+  const space = {
+    bounds: inflateRect(visibleRect, -EDGE_MARGIN),
+    takenGrid: createOccupancyGrid(viewport),
+    lineGrid: createLineGrid(input.paths, viewport),
+  };
+  input.obstacles.forEach(space.takenGrid.add);
+
+  const dotBounds = inflateRect(visibleRect, MAX_DOT_RADIUS);
+  const candidates: Candidate[] = [];
+  for (const feature of input.features) {
+    const point = project(feature.worldPoint);
+    if (!containsPoint(dotBounds, point)) {
+      continue;
+    }
+    const radius = getDotRadius(feature, zoom);
+    if (radius > 0) {
+      space.takenGrid.add(getSquare(point, radius));
+    }
+    const rule = containsPoint(visibleRect, point) && getLabelRule(feature, zoom);
+    if (rule) {
+      candidates.push({ feature, point, radius, rule });
+    }
   }
 
   const labels: PlacedLabel[] = [];
   for (const candidate of candidates) {
-    const label = labels.length < MAX_LABEL_COUNT && placeLabel(candidate);
+    const label = labels.length < MAX_LABEL_COUNT && placeLabel(candidate, input.settings, space);
     if (label) {
-      takenGrid.add(label.rect);
+      space.takenGrid.add(label.rect);
       labels.push(label);
     }
   }

@@ -5,7 +5,7 @@ import type { ScreenPoint } from '../../map/types';
 const MAX_TAP_DISTANCE = 10;
 const MAX_TAP_DURATION_MS = 500;
 /** A second touch within this time belongs to a double tap, with which the map zooms. */
-const DOUBLE_TAP_TIMEOUT_MS = 250;
+export const DOUBLE_TAP_TIMEOUT_MS = 250;
 
 /**
  * Returns props for a view around the map, which report single taps in that view's coordinates.
