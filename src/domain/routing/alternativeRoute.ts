@@ -1,5 +1,5 @@
 import type { Network } from '../network';
-import { MINUTE_MS } from '../timetable';
+import { getMinutesUntil } from '../timetable';
 import { toRouteOption } from './routeOption';
 import type { TimedRoute } from './timedRoute';
 import type { AlternativeRoute, Journey } from './types';
@@ -30,9 +30,7 @@ export function toAlternativeRoute(
   const option = toRouteOption(network, timedRoute);
   return {
     option,
-    // Each time is rounded down first, so that the gain agrees with the two times on screen.
-    gainMinutes:
-      Math.floor(selected.arriveAt / MINUTE_MS) - Math.floor(timedRoute.arriveAt / MINUTE_MS),
+    gainMinutes: getMinutesUntil(selected.arriveAt, timedRoute.arriveAt),
     viaStationId: getViaStationId(option.journey, selected),
   };
 }

@@ -95,7 +95,7 @@ export interface TripSummaryRequest extends StationPair {
 
 export interface AlternativeRoute {
   option: RouteOption;
-  /** Minutes by which it arrives before the selected journey. Negative if it arrives later. */
+  /** Minutes by which it arrives before the selected journey, rounded down. Negative if later. */
   gainMinutes: number;
   /** A station that tells it from the selected route. */
   viaStationId: string;

@@ -3,7 +3,7 @@ import type { SearchTerm } from './searchIndex';
 
 /** Shorter queries match only at the start of a word, since they occur inside most names. */
 const MIN_INFIX_LENGTH = 3;
-const MIN_TYPO_LENGTH = 4;
+const MIN_ONE_TYPO_LENGTH = 4;
 const MIN_TWO_TYPOS_LENGTH = 6;
 
 const SCORES = { exact: 0, prefix: 1, wordPrefix: 2, infix: 3 };
@@ -12,6 +12,10 @@ export interface TermMatch {
   term: SearchTerm;
   /** Lower is better. */
   score: number;
+}
+
+function filterContaining(terms: SearchTerm[], text: string): SearchTerm[] {
+  return terms.filter(term => term.key.includes(text));
 }
 
 function getSubstringScore({ key, wordOffsets }: SearchTerm, query: string): number | null {
@@ -28,8 +32,8 @@ function getSubstringScore({ key, wordOffsets }: SearchTerm, query: string): num
 export function matchSubstring(terms: SearchTerm[], words: string[]): TermMatch[] {
   const query = words.join('');
   const matches: TermMatch[] = [];
-  for (const term of terms) {
-    const score = term.key.includes(query) ? getSubstringScore(term, query) : null;
+  for (const term of filterContaining(terms, query)) {
+    const score = getSubstringScore(term, query);
     if (score !== null) {
       matches.push({ term, score });
     }
@@ -42,8 +46,7 @@ export function matchWords(terms: SearchTerm[], words: string[]): TermMatch[] {
   if (words.length < 2) {
     return [];
   }
-  return terms
-    .filter(({ key }) => key.includes(words[0]))
+  return filterContaining(terms, words[0])
     .filter(({ key, wordOffsets }) =>
       words.every(word => wordOffsets.some(offset => key.startsWith(word, offset))),
     )
@@ -53,7 +56,7 @@ export function matchWords(terms: SearchTerm[], words: string[]): TermMatch[] {
 /** Returns the fewest edits that turn `query` into a prefix of `text`, if within `maxEditCount`. */
 function getPrefixEditCount(query: string, text: string, maxEditCount: number): number {
   let editCount = getEditDistance(query, text.slice(0, query.length));
-  // A prefix that is one character longer or shorter is at most one edit closer.
+  // Each character by which the prefix is longer or shorter saves at most one edit.
   for (let shift = 1; shift <= maxEditCount && editCount <= 2 * maxEditCount; shift++) {
     editCount = Math.min(
       editCount,
@@ -64,32 +67,39 @@ function getPrefixEditCount(query: string, text: string, maxEditCount: number): 
   return editCount;
 }
 
-/** Matches names with a word from which the query differs by one typo, or two in a long query. */
-export function matchWithTypos(terms: SearchTerm[], words: string[]): TermMatch[] {
-  const query = words.join('');
-  if (query.length < MIN_TYPO_LENGTH) {
-    return [];
-  }
-  const maxEditCount = query.length < MIN_TWO_TYPOS_LENGTH ? 1 : 2;
-  const [firstLetter, secondLetter] = query;
+/** Matches the query, with up to `maxEditCount` edits, at the start of any word of a name. */
+function matchWithinEdits(terms: SearchTerm[], query: string, maxEditCount: number): TermMatch[] {
+  // Edit distance is slow. Of `maxEditCount + 1` parts of the query, a match leaves one unedited.
+  const partLength = query.length / (maxEditCount + 1);
   const matches: TermMatch[] = [];
-  for (const term of terms) {
-    const { key, wordOffsets } = term;
-    for (const offset of wordOffsets) {
-      // Edit distance is slow, so it runs only where one of the first two letters is right.
-      const isCandidate =
-        key.length - offset >= query.length - maxEditCount &&
-        (key[offset] === firstLetter ||
-          key[offset] === secondLetter ||
-          key[offset + 1] === secondLetter ||
-          key[offset + 1] === firstLetter);
-      const editCount = isCandidate
-        ? getPrefixEditCount(query, key.slice(offset), maxEditCount)
-        : Infinity;
-      if (editCount <= maxEditCount) {
-        matches.push({ term, score: offset === 0 ? editCount : editCount + 0.5 });
+  for (let partIndex = 0; partIndex <= maxEditCount; partIndex++) {
+    const partOffset = Math.floor(partIndex * partLength);
+    const part = query.slice(partOffset, Math.floor((partIndex + 1) * partLength));
+    for (const term of filterContaining(terms, part)) {
+      const { key, wordOffsets } = term;
+      const matchOffset = wordOffsets.find(offset => {
+        const expectedOffset = offset + partOffset;
+        const foundOffset = key.indexOf(part, expectedOffset - maxEditCount);
+        return (
+          foundOffset !== -1 &&
+          foundOffset <= expectedOffset + maxEditCount &&
+          getPrefixEditCount(query, key.slice(offset), maxEditCount) <= maxEditCount
+        );
+      });
+      if (matchOffset !== undefined) {
+        matches.push({ term, score: matchOffset === 0 ? SCORES.prefix : SCORES.wordPrefix });
       }
     }
   }
   return matches;
+}
+
+export function matchOneTypo(terms: SearchTerm[], words: string[]): TermMatch[] {
+  const query = words.join('');
+  return query.length >= MIN_ONE_TYPO_LENGTH ? matchWithinEdits(terms, query, 1) : [];
+}
+
+export function matchTwoTypos(terms: SearchTerm[], words: string[]): TermMatch[] {
+  const query = words.join('');
+  return query.length >= MIN_TWO_TYPOS_LENGTH ? matchWithinEdits(terms, query, 2) : [];
 }

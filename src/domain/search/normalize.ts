@@ -30,11 +30,21 @@ export function splitWords(text: string): string[] {
 
 const OPTIONAL_WORDS = splitWords('metro station stn మెట్రో స్టేషన్ मेट्रो स्टेशन میٹرو اسٹیشن سٹیشن');
 
-/** Removes "metro" and "station", also while the last word is only the start of one. */
-export function removeOptionalWords(words: string[]): string[] {
-  return words.filter((word, index) =>
-    index > 0 && index === words.length - 1
-      ? !OPTIONAL_WORDS.some(optionalWord => optionalWord.startsWith(word))
-      : !OPTIONAL_WORDS.includes(word),
-  );
+const OPTIONAL_SUFFIX = new RegExp(`(${OPTIONAL_WORDS.join('|')}){1,2}$`);
+
+/**
+ * Returns the word lists to search for, in order: the query without the words "metro" and
+ * "station", then also without one that is half typed or joined to the last word.
+ */
+export function getQueryVariants(query: string): string[][] {
+  const allWords = splitWords(query);
+  const words = allWords.filter(word => !OPTIONAL_WORDS.includes(word));
+  if (words.length === 0) {
+    return allWords.length > 0 ? [allWords] : [];
+  }
+  const lastWord = words[words.length - 1];
+  const isHalfTyped = OPTIONAL_WORDS.some(word => word.startsWith(lastWord));
+  const lastStem = isHalfTyped ? '' : lastWord.replace(OPTIONAL_SUFFIX, '');
+  const shortenedWords = [...words.slice(0, -1), lastStem].filter(word => word !== '');
+  return lastStem !== lastWord && shortenedWords.length > 0 ? [words, shortenedWords] : [words];
 }

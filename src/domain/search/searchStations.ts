@@ -1,8 +1,14 @@
 import { getNearestStations } from '../geo';
 import { isOpenStation, type Network, type Place, type Station } from '../network';
 import { memoizeByKey } from '../network/memoize';
-import { matchSubstring, matchWithTypos, matchWords, type TermMatch } from './matchTerms';
-import { removeOptionalWords, splitWords } from './normalize';
+import {
+  matchOneTypo,
+  matchSubstring,
+  matchTwoTypos,
+  matchWords,
+  type TermMatch,
+} from './matchTerms';
+import { getQueryVariants } from './normalize';
 import { getSearchTerms, isPlace } from './searchIndex';
 
 /** The limit of a name in the network document. */
@@ -21,13 +27,10 @@ export interface StationMatch {
 
 /** Tries ever looser matching, and stops at the first kind that finds a name. */
 function matchTerms(network: Network, query: string): TermMatch[] {
-  const allWords = splitWords(query);
-  const requiredWords = removeOptionalWords(allWords);
-  const isShortened = requiredWords.length > 0 && requiredWords.length < allWords.length;
-  const wordLists = isShortened ? [allWords, requiredWords] : [allWords];
-  for (const match of [matchSubstring, matchWords, matchWithTypos]) {
-    for (const words of wordLists) {
-      const matches = words.length > 0 ? match(getSearchTerms(network), words) : [];
+  const variants = getQueryVariants(query);
+  for (const match of [matchSubstring, matchWords, matchOneTypo, matchTwoTypos]) {
+    for (const words of variants) {
+      const matches = match(getSearchTerms(network), words);
       if (matches.length > 0) {
         return matches;
       }
@@ -36,14 +39,14 @@ function matchTerms(network: Network, query: string): TermMatch[] {
   return [];
 }
 
-const findNearestStation = memoizeByKey((network: Network, place: Place) =>
-  getNearestStations(network, place, 1).at(0),
+const findNearestStation = memoizeByKey(
+  (network: Network, place: Place) => getNearestStations(network, place, 1)[0],
 );
 
-function addIfNewStation(matches: StationMatch[], match: StationMatch): void {
-  if (!matches.some(({ station }) => station === match.station)) {
-    matches.push(match);
-  }
+function toPlaceMatch(network: Network, place: Place, matchedText: string): StationMatch {
+  const { station, distanceKm } = findNearestStation(network, place);
+  const isBeyondReach = distanceKm > MAX_REACH_KM;
+  return { station, matchedText, place: { place, distanceKm, isBeyondReach } };
 }
 
 /**
@@ -51,32 +54,29 @@ function addIfNewStation(matches: StationMatch[], match: StationMatch): void {
  * then stations that are not open. Each group has its best match first.
  */
 export function searchStations(network: Network, query: string): StationMatch[] {
-  const text = query.trim();
-  if (text.length > MAX_QUERY_LENGTH) {
+  if (query.trim().length > MAX_QUERY_LENGTH) {
     return [];
   }
-  const terms = matchTerms(network, text)
-    .sort((a, b) => a.score - b.score)
+  const terms = matchTerms(network, query.trim())
+    .sort((a, b) => a.score - b.score || a.term.key.length - b.term.key.length)
     .map(({ term }) => term);
-  const openMatches: StationMatch[] = [];
-  const notOpenMatches: StationMatch[] = [];
-  for (const { target, text: matchedText } of terms) {
-    if (!isPlace(target)) {
-      addIfNewStation(isOpenStation(target) ? openMatches : notOpenMatches, {
-        station: target,
-        matchedText,
-      });
+  const matchesByStation = new Map<Station, StationMatch>();
+  for (const { target, text } of terms) {
+    if (!isPlace(target) && !matchesByStation.has(target)) {
+      matchesByStation.set(target, { station: target, matchedText: text });
     }
   }
-  const maxOpenCount = openMatches.length + MAX_PLACE_MATCH_COUNT;
-  for (const { target, text: matchedText } of terms) {
-    const nearest =
-      isPlace(target) && openMatches.length < maxOpenCount && findNearestStation(network, target);
-    if (nearest) {
-      const { station, distanceKm } = nearest;
-      const place = { place: target, distanceKm, isBeyondReach: distanceKm > MAX_REACH_KM };
-      addIfNewStation(openMatches, { station, matchedText, place });
+  const maxMatchCount = matchesByStation.size + MAX_PLACE_MATCH_COUNT;
+  for (const { target, text } of terms) {
+    const hasRoom = matchesByStation.size < maxMatchCount;
+    const match = isPlace(target) && hasRoom ? toPlaceMatch(network, target, text) : null;
+    if (match && !matchesByStation.has(match.station)) {
+      matchesByStation.set(match.station, match);
     }
   }
-  return [...openMatches, ...notOpenMatches];
+  const matches = [...matchesByStation.values()];
+  return [
+    ...matches.filter(({ station }) => isOpenStation(station)),
+    ...matches.filter(({ station }) => !isOpenStation(station)),
+  ];
 }

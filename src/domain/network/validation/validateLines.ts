@@ -97,6 +97,9 @@ function validateInterchanges({ interchanges }: NetworkDocument, sequences: Line
 export function validateLines(network: Network, sequences: LineSequences): void {
   const { document } = network;
   validateStations(document);
+  if (!document.lines.some(line => line.status === 'open')) {
+    rejectValue('lines[0].status', document.lines[0].status, 'leaves no line open');
+  }
   validateDistances(document);
   document.lines.forEach((line, index) =>
     validateLine(network, line, `lines[${index}]`, sequences.get(line.id)?.size ?? 0),
