@@ -2,7 +2,7 @@
  * Replaces the native side of Notifee, so that its real JavaScript and validators run. Import this
  * file before Notifee.
  */
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, type TaskProvider, NativeModules } from 'react-native';
 
 const scheduledIds = new Set<string>();
 
@@ -42,4 +42,14 @@ Object.assign(NativeModules, { NotifeeApiModule: notifeeNativeModule });
 /** Sends an event as the native side does while the app is in the foreground. */
 export function emitNotifeeEvent(event: { type: number; detail: object }) {
   DeviceEventEmitter.emit('app.notifee.notification-event', event);
+}
+
+const taskProviders = new Map<string, TaskProvider>();
+jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((taskKey, taskProvider) => {
+  taskProviders.set(taskKey, taskProvider);
+});
+
+/** Runs a headless task as Android does in the background, and returns its promise. */
+export function runHeadlessTask(taskKey: string, data: object) {
+  return taskProviders.get(taskKey)!()(data);
 }

@@ -101,8 +101,11 @@ function isConfirmed(progress: Progress, fixes: UnconfirmedFixes): boolean {
   if (!isReachable(movementKm, fixes.lastAt - positionAt)) {
     return fixes.count >= 3;
   }
-  const expectedKm = getJourneyKm(rides, getExpectedPosition(progress, fixes.lastAt));
-  return fixes.lastKm <= expectedKm + TOLERANCE_KM || fixes.count >= 2;
+  const expected = getExpectedPosition(progress, fixes.lastAt);
+  // A departure before the train is due has no tolerance, because it can fire the alert.
+  const maxExpectedKm =
+    getJourneyKm(rides, expected) + (expected.distanceKm > 0 ? TOLERANCE_KM : 0);
+  return fixes.lastKm <= maxExpectedKm || fixes.count >= 2;
 }
 
 function retimeRide(

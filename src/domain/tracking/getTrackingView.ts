@@ -81,6 +81,15 @@ export function getTrackingView(progress: Progress, now: number): TrackingView {
   };
 }
 
+/** Returns the part of the view that the alert needs, without re-timing the journey. */
+export function getCurrentStep(progress: Progress, now: number) {
+  const { rideIndex, distanceKm } = getCurrentPosition(progress, now);
+  const { leg, path } = progress.rides[rideIndex];
+  const isWaiting = distanceKm === 0;
+  const nextStop = leg.stops[isWaiting ? 0 : getLastStopIndex(path, distanceKm) + 1];
+  return { tripId: leg.tripId, isWaiting, stationId: nextStop?.stationId ?? leg.destinationId };
+}
+
 /** A position of a train that the rider has since missed does not count. */
 function getFreshVehiclePosition({ rides, lastVehiclePosition: vehicle }: Progress, now: number) {
   const isCurrent =

@@ -1,5 +1,6 @@
 export { getNameableStationIds } from './applyNextStation';
 export {
+  getCurrentStep,
   getProgressSource,
   getTrackingView,
   type TrackingInstruction,

@@ -16,7 +16,7 @@ const ARRIVAL_DISTANCE_KM = 0.1;
 const DEPARTURE_DISTANCE_KM = 0.18;
 
 export function buildRidePath(network: Network, lineId: string, stops: LegStop[]): RidePath {
-  const { points, stationPointIndexes } = getLinePath(
+  const { points, stationIds, stationPointIndexes } = getLinePath(
     network,
     lineId,
     stops[0].stationId,
@@ -29,7 +29,10 @@ export function buildRidePath(network: Network, lineId: string, stops: LegStop[]
   });
   return {
     points: pathPoints,
-    stopDistancesKm: stationPointIndexes.map(index => pathPoints[index].distanceKm),
+    // A train can run through a station without stopping.
+    stopDistancesKm: stops.map(
+      ({ stationId }) => pathPoints[stationPointIndexes[stationIds.indexOf(stationId)]].distanceKm,
+    ),
   };
 }
 

@@ -1,20 +1,28 @@
 import type { LegStop } from '../routing';
+import { SECOND_MS } from '../timetable';
 import { clamp, interpolate } from './arithmetic';
 import { getLastStopIndex, getPathLengthKm } from './ridePath';
 import type { Progress, Ride, RidePath, RoutePosition } from './types';
+
+/** A position snaps to a stop for about this long before the arrival and after the departure. */
+const ARRIVAL_MARGIN_MS = 15 * SECOND_MS;
+const DEPARTURE_MARGIN_MS = 25 * SECOND_MS;
 
 export interface TimeRange {
   startAt: number;
   endAt: number;
 }
 
-/** Returns when a train is scheduled at `distanceKm`: its dwell at a stop, else one instant. */
+/** Returns when a train is scheduled at `distanceKm`: a span at a stop, else one instant. */
 export function getScheduledRange(stops: LegStop[], path: RidePath, distanceKm: number): TimeRange {
   const stopIndex = getLastStopIndex(path, distanceKm);
   const stop = stops[stopIndex];
   const stopKm = path.stopDistancesKm[stopIndex];
   if (distanceKm === stopKm) {
-    return { startAt: stop.arriveAt, endAt: stop.departAt };
+    return {
+      startAt: stop.arriveAt - ARRIVAL_MARGIN_MS,
+      endAt: stop.departAt + DEPARTURE_MARGIN_MS,
+    };
   }
   const fraction = (distanceKm - stopKm) / (path.stopDistancesKm[stopIndex + 1] - stopKm);
   const passAt = Math.round(interpolate(stop.departAt, stops[stopIndex + 1].arriveAt, fraction));

@@ -12,15 +12,18 @@ import type { AlertControllerState, AlertDependencies } from './types';
 
 /** Returns whether `alert` differs from the stored one in more than a position along a ride. */
 function needsWrite(alert: ArrivalAlert | null, storedAlert: ArrivalAlert | null): boolean {
-  const getFields = (value: ArrivalAlert | null) =>
-    value && [
-      value.state,
-      value.rideAlerts,
-      value.progress.position.rideIndex,
-      value.progress.position.distanceKm > 0,
-      ...value.progress.rides.map(({ leg }) => leg.tripId),
-    ];
-  return !shallow(getFields(alert), getFields(storedAlert));
+  if (!alert || !storedAlert) {
+    return alert !== storedAlert;
+  }
+  const { position, rides } = alert.progress;
+  const stored = storedAlert.progress;
+  return (
+    alert.state !== storedAlert.state ||
+    alert.rideAlerts !== storedAlert.rideAlerts ||
+    position.rideIndex !== stored.position.rideIndex ||
+    (position.distanceKm > 0 && stored.position.distanceKm === 0) ||
+    rides.some(({ leg }, index) => leg.tripId !== stored.rides[index].leg.tripId)
+  );
 }
 
 /**
@@ -60,6 +63,15 @@ export function createAlertRunner(
     }
   }
 
+  /** Android requires location to be switched on when the service starts, but not afterwards. */
+  function canUseLocation() {
+    const { requirements } = state.getState();
+    return (
+      requirements?.locationPermission === 'background' &&
+      (requirements.isLocationEnabled || sources.isWatchingLocation())
+    );
+  }
+
   /** Stores the alert before it stops the foreground service, which may end the process. */
   async function setAlert(newAlert: ArrivalAlert | null) {
     const result = newAlert && (await notifier.synchronize(newAlert));
@@ -67,10 +79,7 @@ export function createAlertRunner(
     if (needsWrite(alert, store.getState().value)) {
       await store.update(() => alert);
     }
-    await sources.synchronize(
-      alert,
-      state.getState().requirements?.locationPermission === 'background',
-    );
+    await sources.synchronize(alert, canUseLocation());
     publishAlert(alert, result?.hasFailed ?? false);
   }
 

@@ -1,10 +1,4 @@
-import {
-  type ArrivalAlert,
-  getTrackingView,
-  isAlertActive,
-  type ProgressEvent,
-  type TrackingView,
-} from '../../domain';
+import { type ArrivalAlert, getCurrentStep, isAlertActive, type ProgressEvent } from '../../domain';
 import type { Unsubscribe } from '../../services/types';
 import { createKeyedSubscription } from '../tracking/createKeyedSubscription';
 import { buildOngoingNotification } from './notificationContent';
@@ -32,14 +26,12 @@ export function createPositionSources(
   /** Identifies the text of the last attempt to show the ongoing notification. */
   let ongoingKey: string | null = null;
 
-  async function watchLocation(alert: ArrivalAlert, { phase, leg, nextStop }: TrackingView) {
-    const stationId = nextStop?.stationId ?? leg.destinationId;
-    const key = `${alert.id} ${phase} ${stationId}`;
+  async function watchLocation(alert: ArrivalAlert, stationId: string, isWaiting: boolean) {
+    const key = `${alert.id} ${stationId} ${isWaiting}`;
     if (key === ongoingKey) {
       return;
     }
     ongoingKey = key;
-    const isWaiting = phase === 'beforeDeparture' || phase === 'changing';
     const isServiceRunning = await notifications.showOngoingNotification(
       buildOngoingNotification(dependencies, alert, stationId, isWaiting),
     );
@@ -59,10 +51,12 @@ export function createPositionSources(
 
   return {
     async synchronize(alert, canUseLocation) {
-      const view = alert && isAlertActive(alert) && getTrackingView(alert.progress, clock.now());
-      followTrain(view ? view.leg.tripId : null);
+      const step = alert && isAlertActive(alert) && getCurrentStep(alert.progress, clock.now());
+      followTrain(step ? step.tripId : null);
       try {
-        await (view && canUseLocation ? watchLocation(alert, view) : stopLocation());
+        await (step && canUseLocation
+          ? watchLocation(alert, step.stationId, step.isWaiting)
+          : stopLocation());
       } catch {
         // Without the service the timed notifications remain, and the banner's mode says so.
       }
