@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createFakeClock } from '../dev/fakes/createFakeClock';
@@ -21,6 +21,8 @@ export async function flushPromises() {
  * The other options are those of `createTestServices`.
  */
 export async function renderApp({ url = null, settings = undefined, ...serviceOptions } = {}) {
+  // Animations and toasts then advance only when a test, or a `findBy` query, advances them.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   const services = createTestServices(serviceOptions);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   const stores = createStores(services);
@@ -42,4 +44,10 @@ export async function restartApp(services, options = {}) {
   screen.unmount();
   const now = services.clock.now();
   return renderApp({ storage: services.storage, clock: createFakeClock(now), ...options });
+}
+
+/** Presses the control with this role and accessible name, and waits for what it starts. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushPromises();
 }

@@ -10,6 +10,7 @@ import { createNoticeStore } from './notices/createNoticeStore';
 import { createRecentTripStore } from './recentTrips/createRecentTripStore';
 import { createSavedTripStore } from './savedTrips/createSavedTripStore';
 import { createSettingsStore } from './settings/createSettingsStore';
+import type { TrackingSession } from './tracking/createTrackingSession';
 
 export type Stores = ReturnType<typeof createStores>;
 
@@ -40,6 +41,8 @@ export function createStores(services: Services) {
     alert,
     i18n,
     layoutDirection: createLayoutDirectionController(services, settings, synchronizeAll),
+    /** The session of the open Live tracking screen, whose progress a new alert takes over. */
+    liveTracking: createStore<{ session: TrackingSession | null }>(() => ({ session: null })),
     location: createLocationStore(services),
     network,
     notices,

@@ -61,7 +61,7 @@ export function ServiceEndedNotice({ boards }: { boards: DirectionBoard[] }) {
   );
 }
 
-function EndedDirectionRow({ board }: { board: DirectionBoard }) {
+export function EndedDirectionRow({ board }: { board: DirectionBoard }) {
   const { t } = useTranslation();
   const network = useNetwork();
   const { getStationName, getLineName } = useNames();

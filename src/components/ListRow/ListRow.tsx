@@ -111,7 +111,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     columnGap: 6,
     rowGap: 2,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   trailing: isLargeText
     ? { alignItems: 'flex-start' }
     : { alignItems: 'flex-end', maxWidth: '50%' },

@@ -29,9 +29,11 @@ export function MetricGroup({ metrics, onPress }: MetricGroupProps) {
             index > 0 && styles.laterMetric,
             pressed && styles.pressed,
           ]}>
-          <Text variant="metric" isCentered>
-            {value}
-          </Text>
+          <View style={styles.value}>
+            <Text variant="metric" isCentered>
+              {value}
+            </Text>
+          </View>
           <Text variant="overline" color="textSecondary" isCentered>
             {label}
           </Text>
@@ -51,5 +53,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   laterMetric: isLargeText
     ? { borderTopWidth: 1, borderColor: colors.border }
     : { borderStartWidth: 1, borderColor: colors.border },
+  // Values in different scripts differ in height, and their captions stay level.
+  value: { flexGrow: 1, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
 }));

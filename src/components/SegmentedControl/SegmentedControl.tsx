@@ -30,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              options.length === 2 && styles.wideSegment,
               isSelected && styles.selectedSegment,
               pressed && styles.pressedSegment,
             ]}>
@@ -57,6 +58,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     padding: spacing.xs,
     borderRadius: radii.card,
   },
+  wideSegment: { paddingHorizontal: spacing.md },
   selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
   pressedSegment: { opacity: 0.7 },
 }));

@@ -16,7 +16,7 @@ export interface TrackSegment {
 
 interface TimelineRowProps {
   /** A time or a distance. */
-  caption: string;
+  caption?: string;
   title: string;
   /** A major stop (an end or a change) has a larger ring and a bolder name. */
   isMajor?: boolean;
@@ -26,6 +26,8 @@ interface TimelineRowProps {
   trackBelow?: TrackSegment;
   /** Badges or labels after the title. They wrap below it when the row is narrow. */
   accessory?: ReactNode;
+  /** Moves the accessory to the end of the row. */
+  isAccessoryAtEnd?: boolean;
   /** Details below the title, beside the track. */
   children?: ReactNode;
   /** Makes the row tall enough to be a touch target. */
@@ -42,6 +44,7 @@ export function TimelineRow({
   trackAbove,
   trackBelow,
   accessory,
+  isAccessoryAtEnd = false,
   children,
   isTouchTarget = false,
 }: TimelineRowProps) {
@@ -50,13 +53,15 @@ export function TimelineRow({
   return (
     <View>
       <View style={titleLineStyle}>
-        <Text
-          variant="time"
-          color={isMajor && !isPassed ? 'textPrimary' : 'textSecondary'}
-          isCentered
-          style={styles.caption}>
-          {caption}
-        </Text>
+        {caption !== undefined && (
+          <Text
+            variant="time"
+            color={isMajor && !isPassed ? 'textPrimary' : 'textSecondary'}
+            isCentered
+            style={styles.caption}>
+            {caption}
+          </Text>
+        )}
         <View style={styles.markerColumn}>
           <Track segment={trackAbove} />
           <Track segment={trackBelow} />
@@ -71,7 +76,7 @@ export function TimelineRow({
             />
           </View>
         </View>
-        <View style={styles.titleContent}>
+        <View style={[styles.titleContent, isAccessoryAtEnd && styles.spreadContent]}>
           <Text
             variant={isMajor ? 'bodyStrong' : 'body'}
             color={isPassed ? 'textSecondary' : 'textPrimary'}
@@ -83,7 +88,7 @@ export function TimelineRow({
       </View>
       {children && (
         <View style={styles.detailLine}>
-          <View style={styles.caption} />
+          {caption !== undefined && <View style={styles.caption} />}
           <View style={styles.markerColumn}>
             <Track segment={trackBelow} />
           </View>
@@ -137,7 +142,8 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     paddingVertical: spacing.xs,
     paddingStart: 2,
   },
-  title: { flexShrink: 1 },
+  spreadContent: { justifyContent: 'space-between' },
+  title: { flexShrink: 1, maxWidth: '100%' },
   details: {
     flex: 1,
     alignItems: 'flex-start',

@@ -210,7 +210,8 @@ export const commonMessages = defineMessages({
       to: '{{station}} کی طرف',
       now: 'ابھی',
       then: 'پھر {{times}}',
-      listSeparator: '، ',
+      // The right-to-left mark keeps a list of numbers in reading order.
+      listSeparator: '،\u200f ',
       lastTrain: 'آخری ٹرین',
       endsBefore: '{{station}} تک نہیں جاتی',
       ended: 'آج اور کوئی ٹرین نہیں – پہلی ٹرین {{time}} پر',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Callout, IconTile, ListRow } from '../../components';
 import { useServices, useStores } from '../../context/AppContext';
-import { getTimetableDate } from '../../domain';
+import { getServiceDate, getTimetableDate } from '../../domain';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDate } from '../../i18n';
@@ -14,7 +14,7 @@ import { spacing } from '../../theme';
 export function TimetableRow() {
   const { t } = useTranslation();
   const { networkData } = useServices();
-  const date = formatDate(t, getTimetableDate(useNetwork()));
+  const date = formatDate(t, getServiceDate(getTimetableDate(useNetwork())));
   return (
     <View>
       <ListRow
