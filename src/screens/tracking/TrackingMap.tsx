@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { TripMap } from '../../components/TripMap';
+import { isOpenStation, type Network, type Progress } from '../../domain';
+import { useNetwork } from '../../hooks/useNetwork';
+import type { MapInsets } from '../../map/types';
+import { useTrackingValue, type SessionProps } from './useTrackingSession';
+
+/** A data update during the ride can remove a station or a line of the journey. */
+function isOnNetwork({ stationsById, linesById }: Network, { stations, rides }: Progress) {
+  return (
+    rides.every(({ leg }) => linesById.has(leg.lineId)) &&
+    stations.every(({ id }) => {
+      const station = stationsById.get(id);
+      return station && isOpenStation(station);
+    })
+  );
+}
+
+export function TrackingMap({ session, padding }: SessionProps & { padding: MapInsets }) {
+  const network = useNetwork();
+  const legs = useTrackingValue(session, ({ progress }) =>
+    isOnNetwork(network, progress) ? progress.journey.legs : null,
+  );
+  const train = useTrackingValue(session, ({ view }) => ({
+    position: view.trainPosition,
+    lineId: view.leg.lineId,
+    nextStationId: view.nextStop?.stationId ?? null,
+  }));
+
+  return (
+    legs && <TripMap legs={legs} train={train} padding={padding} isInteractive style={styles.map} />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
