@@ -1,3 +1,4 @@
+import type { Clock } from '../../src/services/clock/Clock';
 import type { DeviceService } from '../../src/services/device/DeviceService';
 import { subscribeToAppState } from '../../src/services/device/subscribeToAppState';
 import { createSponsorAdProvider } from '../../src/services/ads/createSponsorAdProvider';
@@ -11,13 +12,11 @@ import { createFakeNotificationService } from '../fakes/createFakeNotificationSe
 import { createFakePermissionService } from '../fakes/createFakePermissionService';
 import { createFakePushGateway, SAMPLE_NOTICE_MESSAGE } from '../fakes/createFakePushGateway';
 import { createFakeVehicleFeed } from '../fakes/createFakeVehicleFeed';
+import { DEFAULT_POSITION } from '../ride/defaultPosition';
 import { createBrowserStorage } from './createBrowserStorage';
 import { createPreviewClock } from './createPreviewClock';
 import { PreviewMapView } from './map/PreviewMapView';
 import type { Scenario } from './scenario';
-
-/** A street 0.32 km from Kukatpally station. */
-const DEFAULT_POSITION = { lat: 17.4874, lon: 78.4134 };
 
 const LOCATION_PERMISSIONS = {
   granted: 'background',
@@ -59,6 +58,26 @@ function createScenarioLocation(scenario: Scenario, now: number) {
   return location;
 }
 
+/** The browser has no system settings, so opening them stands for allowing what was missing. */
+function createScenarioNotifications(scenario: Scenario, clock: Clock) {
+  const options = NOTIFICATION_OPTIONS[scenario.notifications ?? 'granted'];
+  const notifications = createFakeNotificationService(clock, options);
+  return {
+    ...notifications,
+    openSettings: async () => notifications.setSettings({ permission: 'granted' }),
+    openExactAlarmSettings: async () => notifications.setSettings({ canScheduleExactly: true }),
+  };
+}
+
+function createScenarioPermissions(scenario: Scenario) {
+  const permission = LOCATION_PERMISSIONS[scenario.location ?? 'granted'];
+  const permissions = createFakePermissionService(permission);
+  return {
+    ...permissions,
+    openAppSettings: async () => permissions.setLocationPermission('background'),
+  };
+}
+
 /** Returns the fakes that play `scenario`. */
 export function createPreviewServices(scenario: Scenario, isRightToLeft: boolean) {
   const clock = createPreviewClock(scenario.now);
@@ -74,11 +93,8 @@ export function createPreviewServices(scenario: Scenario, isRightToLeft: boolean
     networkData: networkDataUrl
       ? createHttpNetworkDataSource(networkDataUrl)
       : createFakeNetworkDataSource(),
-    notifications: createFakeNotificationService(
-      clock,
-      NOTIFICATION_OPTIONS[scenario.notifications ?? 'granted'],
-    ),
-    permissions: createFakePermissionService(LOCATION_PERMISSIONS[scenario.location ?? 'granted']),
+    notifications: createScenarioNotifications(scenario, clock),
+    permissions: createScenarioPermissions(scenario),
     push: createFakePushGateway(scenario.notice === 'shown' ? [SAMPLE_NOTICE_MESSAGE] : []),
     storage: createBrowserStorage(scenario.storage === 'full'),
     vehicleFeed: createFakeVehicleFeed(clock, scenario.vehicleFeed ?? 'live'),
