@@ -17,7 +17,7 @@ export const ZOOM = {
 };
 
 /** Room for a station's dot and label around the fitted points. */
-const FIT_MARGIN = { x: 32, y: 24 };
+const FIT_MARGIN = { x: 32, y: 34 };
 
 /** What the camera should show: all of `points`, as large as fits up to `maxZoom`. */
 export interface MapFocus {

@@ -10,7 +10,7 @@ import type { MapPalette } from './palette';
 import { toLngLat } from './projection';
 import type { MapOverlay, OverlayLayer } from './types';
 
-const FEATURE_COLOR: ExpressionSpecification = ['to-color', ['get', 'color']];
+const FEATURE_COLOR: ExpressionSpecification = ['get', 'color'];
 
 function hasStyle(style: MapPath['style'] | DotStyle): ExpressionSpecification {
   return ['==', ['get', 'style'], style];
@@ -83,7 +83,7 @@ function createDotLayers(palette: MapPalette): OverlayLayer[] {
     {
       id: 'rail-rings',
       type: 'circle',
-      filter: ['==', ['get', 'hasRailLink'], true],
+      filter: ['==', ['get', 'link'], 'rail'],
       paint: {
         'circle-color': palette.casing,
         'circle-radius': scaleDotRadius('stop', 1, 1),
@@ -118,7 +118,7 @@ export function createDotOverlay(
       style: getDotStyle(feature),
       ...(feature.kind === 'station' && {
         color: feature.color,
-        hasRailLink: feature.hasRailLink,
+        link: feature.hasRailLink ? 'rail' : 'none',
       }),
     },
   }));

@@ -28,7 +28,7 @@ import { useViewport } from './useViewport';
 const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
 
 /** The train or the rider. */
-export interface MovingMarker {
+interface MovingMarker {
   id: string;
   position: Coordinates;
   /** Labels stay outside this radius. */
@@ -72,7 +72,7 @@ export function MetroMap(props: MetroMapProps) {
   };
 
   const minZoom = isInteractive ? ZOOM.city : ZOOM.min;
-  const fitInsets = { top: insets.top, bottom: insets.bottom + ATTRIBUTION_HEIGHT / 2 };
+  const fitInsets = { top: insets.top, bottom: insets.bottom + ATTRIBUTION_HEIGHT };
   const { viewport, transition, handleResize, handleCameraChange } = useViewport(
     props.focus,
     fitInsets,

@@ -16,6 +16,7 @@ import {
 } from '../../map/content/createTripContent';
 import type { RouteLeg } from '../../map/content/createTripContent';
 import type { MapInsets } from '../../map/types';
+import { spacing } from '../../theme';
 import { MetroMap } from '../MetroMap';
 import type { RecenterAction } from '../MetroMap';
 import { TRAIN_MARKER_RADIUS, TrainMarker } from './TrainMarker';
@@ -75,7 +76,7 @@ export function TripMap({ legs, padding, isInteractive, train, style }: TripMapP
   const movingMarker = train && {
     id: 'train',
     position: train.position,
-    radius: TRAIN_MARKER_RADIUS,
+    radius: TRAIN_MARKER_RADIUS + spacing.xs,
     transitionMs: isMotionReduced ? 0 : TRAIN_MOTION.durationMs,
     content: <TrainMarker color={getLine(network, train.lineId).colorHex} />,
   };

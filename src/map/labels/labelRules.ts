@@ -9,18 +9,18 @@ export interface LabelRule {
   gaps: readonly number[];
   /** The clear space that the label needs around itself. */
   margin: number;
-  /** True when the label may lie across a line if no other placement fits. */
-  canCrossLines: boolean;
+  /** An essential label lies across a line, or drops its second name, if nothing else fits. */
+  isEssential: boolean;
 }
 
 const SIDE_RULE: LabelRule = {
   placements: SIDE_PLACEMENTS,
   gaps: [CELL_SIZE],
   margin: 0,
-  canCrossLines: false,
+  isEssential: false,
 };
 
-const KEY_RULE: LabelRule = { ...SIDE_RULE, gaps: [CELL_SIZE, 10, 18], canCrossLines: true };
+const KEY_RULE: LabelRule = { ...SIDE_RULE, gaps: [CELL_SIZE, 10, 18], isEssential: true };
 
 /** Where dots are dense, only a label level with its dot cannot be taken for a neighbour's. */
 const LEVEL_RULE: LabelRule = {
@@ -33,7 +33,7 @@ const CLUSTER_RULE: LabelRule = {
   placements: [CENTER_PLACEMENT, ...SIDE_PLACEMENTS],
   gaps: [6, 14, 24],
   margin: 0,
-  canCrossLines: true,
+  isEssential: true,
 };
 
 const AREA_RULE: LabelRule = { ...SIDE_RULE, placements: [CENTER_PLACEMENT], margin: 12 };

@@ -9,7 +9,7 @@ import { getLabelBox } from './getLabelBox';
 import type { LabelBox, LabelSettings } from './getLabelBox';
 import { getLabelRule } from './labelRules';
 import type { LabelRule } from './labelRules';
-import { getLabelRect, getOffset, getSquare, inflateRect } from './placements';
+import { getLabelRect, getOffset, getShiftIntoBounds, getSquare, inflateRect } from './placements';
 import type { Placement } from './placements';
 
 /** Each label is a native view that the map moves on every frame. */
@@ -59,23 +59,18 @@ function containsRect(outer: ScreenRect, inner: ScreenRect): boolean {
   );
 }
 
-function placeLabel(
+function placeBox(
   { feature, point, radius, rule }: Candidate,
-  settings: LabelSettings,
+  box: LabelBox,
   { bounds, takenGrid, lineGrid }: Space,
 ): PlacedLabel | null {
-  // This spares measuring most areas at city zoom.
-  if (rule.margin > 0 && takenGrid.intersects(getSquare(point, rule.margin))) {
-    return null;
-  }
-  const box = getLabelBox(feature, settings);
-  if (!box) {
-    return null;
-  }
   let crossingLabel: PlacedLabel | null = null;
   for (const gap of rule.gaps) {
     for (const placement of rule.placements) {
       const offset = getOffset(placement, radius + gap);
+      if (rule.isEssential && placement.directionX === 0) {
+        offset.x = getShiftIntoBounds(point.x, box.width, bounds);
+      }
       const rect = getLabelRect(point, box, placement, offset);
       if (containsRect(bounds, rect) && !takenGrid.intersects(inflateRect(rect, rule.margin))) {
         const label = { feature, box, placement, offset, rect };
@@ -86,7 +81,26 @@ function placeLabel(
       }
     }
   }
-  return rule.canCrossLines ? crossingLabel : null;
+  return rule.isEssential ? crossingLabel : null;
+}
+
+function placeLabel(
+  candidate: Candidate,
+  settings: LabelSettings,
+  space: Space,
+): PlacedLabel | null {
+  const { feature, point, rule } = candidate;
+  // This spares measuring most areas at city zoom.
+  if (rule.margin > 0 && space.takenGrid.intersects(getSquare(point, rule.margin))) {
+    return null;
+  }
+  const box = getLabelBox(feature, settings);
+  const label = box && placeBox(candidate, box, space);
+  // A key station keeps one name where two do not fit.
+  if (!label && rule.isEssential && settings.mapLabels === 'both') {
+    return placeLabel(candidate, { ...settings, mapLabels: 'local' }, space);
+  }
+  return label;
 }
 
 /**

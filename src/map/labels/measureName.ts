@@ -5,22 +5,26 @@ import type { ScreenSize } from '../types';
 /** Labels ignore the system's font scale, as they do in the platforms' own maps. */
 export const LABEL_FONT_SIZE = 12;
 
-const MAX_LINE_WIDTH = 116;
+const MAX_LATIN_LINE_WIDTH = 116;
+/** Telugu and Devanagari lines are taller, and their estimates looser, so they wrap later. */
+const MAX_LOCAL_LINE_WIDTH = 150;
 
-/** Upper bounds on the advance of a character, in em, in the bundled fonts. The first match wins. */
+/** Generous advances of the bundled fonts' characters, in em. The first match wins. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/[\u200c\u200d]/, 0],
   [/[ .,'ijlI]/, 0.28],
   [/[-()frt1]/, 0.42],
   [/[mwMW]/, 0.96],
-  [/[A-Z]/, 0.7],
+  [/[A-Z]/, 0.71],
   [/[\u0900-\u0902\u093c\u0941-\u0948\u094d]/, 0],
   [/[\u093e-\u0940\u0949-\u094c]/, 0.29],
-  [/[\u0900-\u097f]/, 0.72],
-  [/[\u0c3f\u0c40\u0c46-\u0c48\u0c4d]/, 0],
+  [/[\u0900-\u097f]/, 0.77],
+  [/[\u0c3f\u0c40\u0c46-\u0c48]/, 0.08],
+  [/\u0c4d/, 0],
+  [/[\u0c42\u0c44]/, 0.72],
   [/[\u0c3e-\u0c56]/, 0.38],
-  [/[\u0c2e\u0c2f]/, 1.2],
-  [/[\u0c00-\u0c7f]/, 0.76],
+  [/[\u0c2e\u0c2f\u0c39]/, 1.3],
+  [/[\u0c00-\u0c7f]/, 0.78],
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.61;
 
@@ -42,7 +46,8 @@ function estimateWidth(text: string): number {
 /** Breaks a long name at the space nearest to its middle. */
 function wrapName(name: string): string[] {
   const spaceIndexes = [...name.matchAll(/ /g)].map(({ index }) => index);
-  if (spaceIndexes.length === 0 || estimateWidth(name) <= MAX_LINE_WIDTH) {
+  const maxWidth = getScript(name) === 'latin' ? MAX_LATIN_LINE_WIDTH : MAX_LOCAL_LINE_WIDTH;
+  if (spaceIndexes.length === 0 || estimateWidth(name) <= maxWidth) {
     return [name];
   }
   const middle = name.length / 2;

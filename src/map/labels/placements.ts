@@ -48,3 +48,10 @@ export function getSquare({ x, y }: ScreenPoint, radius: number): ScreenRect {
 export function inflateRect({ x, y, width, height }: ScreenRect, margin: number): ScreenRect {
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }
+
+/** Returns how far a label centred on `centerX` must move sideways to lie within `bounds`. */
+export function getShiftIntoBounds(centerX: number, width: number, bounds: ScreenRect): number {
+  const leftOverflow = bounds.x - (centerX - width / 2);
+  const rightOverflow = centerX + width / 2 - (bounds.x + bounds.width);
+  return Math.ceil(Math.max(0, leftOverflow)) - Math.ceil(Math.max(0, rightOverflow));
+}

@@ -12,13 +12,19 @@ import { StationSheet } from './StationSheet';
 import { useMapScreen } from './useMapScreen';
 import type { MapScreenProps } from './useMapScreen';
 
+/** With less of the map left above the station sheet, the toolbar and the button make way. */
+const MIN_MAP_HEIGHT = 110;
+
 export function MapScreen(props: MapScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const map = useMapScreen(props);
+  const [screenHeight, setScreenHeight] = useState(Infinity);
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const { station, riderPosition, dialog } = map;
+  const bottomInset = insets.bottom + (station ? sheetHeight : 0);
+  const hasControls = !station || screenHeight - toolbarHeight - bottomInset >= MIN_MAP_HEIGHT;
 
   const riderMarker = riderPosition && {
     id: 'rider',
@@ -36,25 +42,29 @@ export function MapScreen(props: MapScreenProps) {
   }
 
   return (
-    <View style={styles.fill}>
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height)}>
       <View aria-hidden={dialog === 'options' || dialog === 'location'} style={styles.fill}>
         <MetroMap
           {...map.content}
           accessibilityLabel={t('map.networkLabel')}
           focus={map.focus}
-          insets={{ top: toolbarHeight, bottom: insets.bottom + (station ? sheetHeight : 0) }}
+          insets={{ top: hasControls ? toolbarHeight : insets.top, bottom: bottomInset }}
           isInteractive
           movingMarker={riderMarker}
-          recenterAction={{ ...recenterAction, onPress: map.recenter }}
+          recenterAction={hasControls ? { ...recenterAction, onPress: map.recenter } : undefined}
           onGestureStart={map.releaseCamera}
           onZoomChange={map.setZoom}
           onPress={map.selectFeature}
           style={styles.fill}
         />
-        <MapToolbar
-          onOpenOptions={() => map.setDialog('options')}
-          onHeightChange={setToolbarHeight}
-        />
+        {hasControls && (
+          <MapToolbar
+            onOpenOptions={() => map.setDialog('options')}
+            onHeightChange={setToolbarHeight}
+          />
+        )}
         {station && (
           <StationSheet
             station={station}

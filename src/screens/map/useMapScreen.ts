@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../../context/AppContext';
+import { useIsScreenVisible } from '../../context/ScreenVisibilityContext';
 import type { Coordinates } from '../../domain';
 import { useNearestStation } from '../../hooks/useNearestStation';
 import { useNetwork } from '../../hooks/useNetwork';
@@ -20,8 +21,11 @@ const SELECTION_ZOOM = 12.2;
 export function useMapScreen({ route: { params }, navigation }: MapScreenProps) {
   const { openStations } = useNetwork();
   const nearestStation = useNearestStation();
-  const isLocated = nearestStation.location.status === 'located';
-  const riderPosition = useStore(useStores().location, state => (isLocated ? state.lastFix : null));
+  // Out of view, the fixes that another screen receives must not lay the labels out again.
+  const showsRider = useIsScreenVisible() && nearestStation.location.status === 'located';
+  const riderPosition = useStore(useStores().location, state =>
+    showsRider ? state.lastFix : null,
+  );
 
   const networkFocus = { points: openStations, maxZoom: ZOOM.district };
   const [focus, setFocus] = useState<MapFocus | null>(networkFocus);
