@@ -19,6 +19,8 @@ function createProject(platform, testMatch) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
+    // Metro bundles this library's source. The worklets of its CommonJS build capture whole modules.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/test'],
     testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
