@@ -4,7 +4,7 @@ import storedTrips from '../../test/fixtures/storage/savedTrips.v1.json';
 /** Wednesday 09:01 in Hyderabad. */
 const DEFAULT_NOW = '2027-01-13T09:01:00+05:30';
 
-const MAP_DRAW_TIME_MS = 1200;
+const MAP_TIMEOUT_MS = 3000;
 
 const LOOPBACK_URL_PATTERN = /^(http:\/\/127\.0\.0\.1:|blob:|data:)/;
 
@@ -28,7 +28,7 @@ export class App {
   }
 
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    return this.page.getByRole('main').getByText(text, { exact: true }).filter({ visible: true });
   }
 
   getControl(
@@ -47,7 +47,7 @@ export class App {
     let previousLayout = '';
     const hasSettled = async () => {
       const layout = await this.page.evaluate(() =>
-        [...document.querySelectorAll('[dir=auto]')]
+        [...document.querySelectorAll('[dir=auto]:not([data-testid=map] *)')]
           .map(text => text.getBoundingClientRect().y)
           .join(),
       );
@@ -58,11 +58,10 @@ export class App {
     await expect.poll(hasSettled, { intervals: [250] }).toBe(true);
   }
 
-  /** Gives a map on screen the time to draw its tiles, which the page does not report. */
+  /** Waits until a map on screen has drawn its tiles. One that follows a train never rests. */
   async waitForMap() {
-    if (await this.page.locator('canvas').first().isVisible()) {
-      await this.page.waitForTimeout(MAP_DRAW_TIME_MS);
-    }
+    const busyMap = this.page.locator('[data-testid=map]:not([data-is-idle=true]):visible');
+    await busyMap.waitFor({ state: 'detached', timeout: MAP_TIMEOUT_MS }).catch(() => {});
   }
 
   async typeText(text: string) {

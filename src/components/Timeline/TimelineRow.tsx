@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, getFontSize, radii, spacing } from '../../theme';
+import { createThemedStyles, getFontSize, radii, spacing, useTheme } from '../../theme';
 import { Text } from '../Text';
 
 const TRACK_WIDTH = 6;
@@ -49,19 +49,23 @@ export function TimelineRow({
   isTouchTarget = false,
 }: TimelineRowProps) {
   const styles = useStyles();
-  const titleLineStyle = [styles.titleLine, isTouchTarget && styles.touchTarget];
+  const { isLargeText } = useTheme();
+  // Large text needs the row's whole width, so the caption then moves above the title.
+  const hasCaptionColumn = caption !== undefined && !isLargeText;
+  const captionText = caption !== undefined && (
+    <Text
+      variant="time"
+      color={isMajor && !isPassed ? 'textPrimary' : 'textSecondary'}
+      isCentered={hasCaptionColumn}
+      style={styles.caption}>
+      {caption}
+    </Text>
+  );
+
   return (
     <View>
-      <View style={titleLineStyle}>
-        {caption !== undefined && (
-          <Text
-            variant="time"
-            color={isMajor && !isPassed ? 'textPrimary' : 'textSecondary'}
-            isCentered
-            style={styles.caption}>
-            {caption}
-          </Text>
-        )}
+      <View style={[styles.titleLine, isTouchTarget && styles.touchTarget]}>
+        {hasCaptionColumn && captionText}
         <View style={styles.markerColumn}>
           <Track segment={trackAbove} />
           <Track segment={trackBelow} />
@@ -77,6 +81,7 @@ export function TimelineRow({
           </View>
         </View>
         <View style={[styles.titleContent, isAccessoryAtEnd && styles.spreadContent]}>
+          {!hasCaptionColumn && captionText}
           <Text
             variant={isMajor ? 'bodyStrong' : 'body'}
             color={isPassed ? 'textSecondary' : 'textPrimary'}
@@ -88,7 +93,7 @@ export function TimelineRow({
       </View>
       {children && (
         <View style={styles.detailLine}>
-          {caption !== undefined && <View style={styles.caption} />}
+          {hasCaptionColumn && <View style={styles.caption} />}
           <View style={styles.markerColumn}>
             <Track segment={trackBelow} />
           </View>
@@ -113,12 +118,12 @@ function Track({ segment }: { segment?: TrackSegment }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
   titleLine: { minHeight: 34, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   touchTarget: { minHeight: 48 },
   detailLine: { flexDirection: 'row', gap: spacing.sm },
   // Five monospace characters, as in 09:02, are three font sizes wide.
-  caption: { width: Math.ceil(getFontSize('time', fontScale) * 3) + 3 },
+  caption: { width: isLargeText ? '100%' : Math.ceil(getFontSize('time', fontScale) * 3) + 3 },
   markerColumn: {
     width: MARKER_COLUMN_WIDTH,
     alignSelf: 'stretch',

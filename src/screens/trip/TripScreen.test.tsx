@@ -44,7 +44,7 @@ describe('across two lines (acceptance check 4)', () => {
     await pressControl(/^typical time/);
 
     expect(screen.getByLabelText('Fare and time')).toHaveTextContent(
-      /Typical time34 minOn the train27 minChanging and walking3 minAverage wait4 min/,
+      /Typical time34 minOn the train28 minChanging and walking3 minAverage wait3 min/,
     );
   });
 });

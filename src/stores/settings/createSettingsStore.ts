@@ -18,7 +18,6 @@ const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type MapLabelMode = Settings['mapLabels'];
 
 export interface SettingsStore extends PersistedStore<Settings> {
   changeSettings(changes: Partial<Settings>): Promise<boolean>;
