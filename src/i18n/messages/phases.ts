@@ -55,7 +55,7 @@ export const phasesMessages = defineMessages({
     description: 'کیا بن چکا ہے اور کیا بننے والا ہے',
     showAll: 'تمام مراحل دیکھیں',
     asOf: '{{date}} تک کی معلومات',
-    range: '\u200f{{from}} – {{to}}',
+    range: '{{from}} – {{to}}',
     openUnit: 'کلومیٹر چالو',
     remaining: '{{phase}} میں مزید {{distance}}',
     lengthByStatus: {

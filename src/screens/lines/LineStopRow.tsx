@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  largeBadges: { width: '100%' },
+  largeBadges: { width: '100%', columnGap: spacing.sm },
 });

@@ -60,8 +60,8 @@ export function StationStopRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: { paddingHorizontal: spacing.lg },
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  row: { paddingHorizontal: isLargeText ? spacing.sm : spacing.lg },
   firstRow: { paddingTop: spacing.xs },
   lastRow: { paddingBottom: spacing.xs },
   pressed: { backgroundColor: colors.surfaceMuted },

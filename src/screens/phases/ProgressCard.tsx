@@ -7,7 +7,7 @@ import { formatDistance } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { getOpenLines } from '../lines/getLineStops';
 
-const UNBUILT_COLORS = { construction: 'warning', planned: 'border' } as const;
+const UNBUILT_COLORS = { construction: 'construction', planned: 'border' } as const;
 const UNBUILT_STATUSES = ['construction', 'planned'] as const;
 
 function getRouteLengthKm(phases: Phase[], statuses: readonly BuildStatus[]): number {
