@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next';
-import { DAY_MS, getLocalTime, getWalkMinutes, HOUR_MS, MAX_WALK_KM, MINUTE_MS } from '../domain';
-
-export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
+import {
+  DAY_MS,
+  getCalendarDayStart,
+  getLocalTime,
+  getWalkMinutes,
+  MAX_WALK_KM,
+  padTwoDigits,
+} from '../domain';
 
 /** Formats `instant` as HH:mm in Hyderabad time, rounded down. */
 export function formatTime(instant: number): string {
@@ -43,12 +46,6 @@ export function joinCaption(t: TFunction, parts: (string | false | null | undefi
 /** Joins the present parts of an accessibility label, so that a screen reader pauses between them. */
 export function joinLabel(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(', ');
-}
-
-/** Returns the midnight, in Hyderabad, that begins the calendar day of `instant`. */
-export function getCalendarDayStart(instant: number): number {
-  const { hour, minute } = getLocalTime(instant);
-  return instant - hour * HOUR_MS - minute * MINUTE_MS - (instant % MINUTE_MS);
 }
 
 /** Names the day of `instant` as "Today", "Tomorrow", a weekday of the coming week, or a date. */

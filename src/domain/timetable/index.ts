@@ -8,12 +8,14 @@ export {
 export { getLineFrequencyMinutes } from './frequency';
 export {
   DAY_MS,
+  getCalendarDayStart,
   getLocalTime,
   getMinutesUntil,
   getServiceDate,
   getServiceDayStart,
   HOUR_MS,
   MINUTE_MS,
+  padTwoDigits,
   SECOND_MS,
   type LocalTime,
 } from './time';

@@ -1,3 +1,9 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { hoursToSeconds } from 'date-fns/hoursToSeconds';
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
+import { secondsToHours } from 'date-fns/secondsToHours';
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -53,7 +59,7 @@ export function parseDayNumber(date: string): number {
   return Date.parse(`${date}T00:00:00Z`) / DAY_MS;
 }
 
-function padTwoDigits(value: number): string {
+export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -65,19 +71,26 @@ export function formatDayNumber(dayNumber: number): string {
 
 /** Converts HH:mm or HH:mm:ss to seconds since midnight. */
 export function parseServiceTime(time: string): number {
-  return Number(time.slice(0, 2)) * 3600 + Number(time.slice(3, 5)) * 60 + Number(time.slice(6));
+  const hours = Number(time.slice(0, 2));
+  const minutes = Number(time.slice(3, 5));
+  return hoursToSeconds(hours) + minutesToSeconds(minutes) + Number(time.slice(6));
 }
 
 /** Converts seconds since midnight to HHmmss. */
 export function formatCompactServiceTime(timeSec: number): string {
-  const hours = Math.floor(timeSec / 3600);
-  const minutes = Math.floor(timeSec / 60) % 60;
+  const hours = secondsToHours(timeSec);
+  const minutes = secondsToMinutes(timeSec) % 60;
   return padTwoDigits(hours) + padTwoDigits(minutes) + padTwoDigits(timeSec % 60);
 }
 
 /** Returns the instant of the last 03:00 in Hyderabad at or before `instant`. */
 export function getServiceDayStart(instant: number): number {
   return getMidnight(getServiceDayNumber(instant)) + SERVICE_DAY_START_MS;
+}
+
+/** Returns the midnight in Hyderabad that begins the calendar day of `instant`. */
+export function getCalendarDayStart(instant: number): number {
+  return getMidnight(Math.floor((instant + UTC_OFFSET_MS) / DAY_MS));
 }
 
 /** Returns the date of the service day as yyyy-MM-dd. Until 03:00 that is the previous date. */
@@ -87,5 +100,5 @@ export function getServiceDate(instant: number): string {
 
 /** Returns whole minutes, rounded down so that a countdown never overstates the time left. */
 export function getMinutesUntil(instant: number, now: number): number {
-  return Math.floor((instant - now) / MINUTE_MS);
+  return differenceInMinutes(instant, now, { roundingMethod: 'floor' });
 }

@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Chip, ChipRow, ScalingPressable, Sheet, Text } from '../../components';
-import { DAY_MS, getLocalTime, HOUR_MS, MINUTE_MS } from '../../domain';
+import {
+  DAY_MS,
+  getCalendarDayStart,
+  getLocalTime,
+  HOUR_MS,
+  MINUTE_MS,
+  padTwoDigits,
+} from '../../domain';
 import { useTimedValue } from '../../hooks/useTimedValue';
-import { formatDay, formatTime, getCalendarDayStart, padTwoDigits } from '../../i18n';
+import { formatDay, formatTime } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 export const MINUTE_STEP = 5;

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile, LineBadgeGroup, Text, type ListRowContentProps } from '../../components';
-import { getLine, getRideLegs, getServiceDayStart, planTrip, type Network } from '../../domain';
+import {
+  getCalendarDayStart,
+  getLine,
+  getRideLegs,
+  getServiceDayStart,
+  planTrip,
+  type Network,
+} from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useTimedValue } from '../../hooks/useTimedValue';
-import {
-  formatDay,
-  formatFare,
-  formatTime,
-  getCalendarDayStart,
-  joinCaption,
-  joinLabel,
-} from '../../i18n';
+import { formatDay, formatFare, formatTime, joinCaption, joinLabel } from '../../i18n';
 import type { SavedTrip } from '../../stores/savedTrips/savedTrip';
 import { useSavedTripNames } from './useSavedTripNames';
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Countdown, getCountdownLabel, getCountdownValue, Icon, Text } from '../../components';
-import { MINUTE_MS } from '../../domain';
+import { getCalendarDayStart, MINUTE_MS } from '../../domain';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNames } from '../../hooks/useNames';
 import { useTimedValue } from '../../hooks/useTimedValue';
-import { formatDay, formatTime, getCalendarDayStart, joinCaption, joinLabel } from '../../i18n';
+import { formatDay, formatTime, joinCaption, joinLabel } from '../../i18n';
 import type { TrackingState } from '../../stores/tracking/createTrackingSession';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { SourceLabel } from './SourceLabel';
 import { useTrackingValue, type SessionProps } from './useTrackingSession';
 
@@ -28,6 +28,7 @@ function selectSummary({ view }: TrackingState) {
 export function NextStopSummary({ session }: SessionProps) {
   const { t } = useTranslation();
   const { getStationName } = useNames();
+  const { isLargeText } = useTheme();
   const summary = useTrackingValue(session, selectSummary);
   const { phase, arrivalTime: time, departureDayStart, delayMinutes } = summary;
   const laterDay = useTimedValue(
@@ -43,6 +44,7 @@ export function NextStopSummary({ session }: SessionProps) {
       ? t('ride.tracking.arrivedAt', { time })
       : t('ride.tracking.arriveAt', { station: getStationName(summary.destinationId), time });
   const delay = delayMinutes > 0 && t('ride.tracking.late', { count: delayMinutes });
+  const sourceLabel = phase !== 'arrived' && <SourceLabel session={session} />;
   useAnnouncement(joinLabel([overline, stationName]));
 
   return (
@@ -51,7 +53,7 @@ export function NextStopSummary({ session }: SessionProps) {
         <Text variant="overline" color="accent">
           {overline}
         </Text>
-        {phase !== 'arrived' && <SourceLabel session={session} />}
+        {!isLargeText && sourceLabel}
       </View>
       <View style={styles.row}>
         <Text variant="headline" role="heading" style={styles.station}>
@@ -62,6 +64,7 @@ export function NextStopSummary({ session }: SessionProps) {
       <Text variant="caption" color="textSecondary">
         {joinCaption(t, [laterDay, arrival, delay])}
       </Text>
+      {isLargeText && <View style={styles.row}>{sourceLabel}</View>}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components';
 import {
+  getCalendarDayStart,
   getRideLegs,
   type JourneySelection,
   type PlannedTripSummary,
@@ -8,7 +9,7 @@ import {
 } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useTimedValue } from '../../hooks/useTimedValue';
-import { formatDay, formatTime, getCalendarDayStart } from '../../i18n';
+import { formatDay, formatTime } from '../../i18n';
 
 interface NoticeProps {
   summary: PlannedTripSummary;

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { PlannedTripSummary, TripSummaryRequest } from '../../domain';
+import {
+  getCalendarDayStart,
+  type PlannedTripSummary,
+  type TripSummaryRequest,
+} from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useTimedValue } from '../../hooks/useTimedValue';
-import { formatDay, formatTime, getCalendarDayStart, joinCaption } from '../../i18n';
+import { formatDay, formatTime, joinCaption } from '../../i18n';
 
 /** Returns the title and subtitle of Trip result. A journey that is not today's names its day. */
 export function useTripHeader(request: TripSummaryRequest, { selected }: PlannedTripSummary) {

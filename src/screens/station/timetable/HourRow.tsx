@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components';
-import { getLocalTime, type Departure } from '../../../domain';
+import { getLocalTime, padTwoDigits, type Departure } from '../../../domain';
 import { useNames } from '../../../hooks/useNames';
-import { formatTime, joinLabel, padTwoDigits } from '../../../i18n';
+import { formatTime, joinLabel } from '../../../i18n';
 import { createThemedStyles, getFontSize, spacing, type ColorName } from '../../../theme';
 import type { TimetableHour } from './groupByHour';
 
