@@ -1,47 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../../context/AppContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSetting } from '../../hooks/useSetting';
-import { getStationName, joinCaption, joinLabel, type StationScript } from '../../i18n';
+import { joinLabel } from '../../i18n';
 import type { AlertBannerState } from '../../stores/alert/types';
-import { MIN_TOUCH_SIZE, radii, shadows, spacing, useTheme, type ColorName } from '../../theme';
-import { Icon, type IconName } from '../Icon';
+import { MIN_TOUCH_SIZE, radii, shadows, spacing, useTheme } from '../../theme';
+import { Icon } from '../Icon';
 import { ScalingPressable } from '../ScalingPressable';
 import { Text } from '../Text';
-
-const APPEARANCES = {
-  active: { icon: 'bell-ring', background: 'accent', text: 'onAccent' },
-  alight: { icon: 'exit-run', background: 'warning', text: 'warningContainer' },
-  failing: { icon: 'bell-alert', background: 'danger', text: 'onDanger' },
-} satisfies Record<string, { icon: IconName; background: ColorName; text: ColorName }>;
-
-function getContent(
-  t: TFunction,
-  banner: AlertBannerState,
-  isApproaching: boolean,
-  script: StationScript,
-) {
-  const { status, mode, warning } = banner;
-  if (status === 'fired' || isApproaching) {
-    const title = t('ride.banner.alight', {
-      station: getStationName(banner.alightStation, script),
-    });
-    return { ...APPEARANCES.alight, title, caption: t('ride.banner.alightCaption') };
-  }
-  const title = t('ride.banner.active', { station: getStationName(banner.destination, script) });
-  if (warning === 'notificationsBlocked' || warning === 'notificationFailed') {
-    return { ...APPEARANCES.failing, title, caption: t(`ride.banner.warning.${warning}`) };
-  }
-  const caption = joinCaption(t, [
-    t(`ride.banner.mode.${mode}`),
-    warning && t(`ride.banner.warning.${warning}`),
-  ]);
-  return { ...APPEARANCES.active, title, caption };
-}
+import { useBannerContent } from './useBannerContent';
 
 /** Shows the arrival alert while it is active or has just fired. A tap opens its journey. */
 export function AlertBanner() {
@@ -54,9 +23,7 @@ function Banner({ banner }: { banner: AlertBannerState }) {
   const navigation = useNavigation();
   const { colors, isLargeText } = useTheme();
   const controller = useStores().alert;
-  const script = useSetting('stationScript');
-  const isApproaching = useStore(controller.state, ({ alert }) => alert?.state === 'approaching');
-  const { icon, background, text, title, caption } = getContent(t, banner, isApproaching, script);
+  const { icon, background, border, text, title, caption } = useBannerContent(banner);
   const isFired = banner.status === 'fired';
   useAnnouncement(joinLabel([title, caption]));
 
@@ -73,7 +40,8 @@ function Banner({ banner }: { banner: AlertBannerState }) {
   }
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.banner, { backgroundColor: colors[background], borderColor: colors[border] }]}>
       <Pressable
         role="button"
         aria-label={joinLabel([title, caption])}
@@ -84,7 +52,7 @@ function Banner({ banner }: { banner: AlertBannerState }) {
           <Text variant={isLargeText ? 'tag' : 'label'} color={text}>
             {title}
           </Text>
-          <Text variant={isLargeText ? 'overline' : 'caption'} color={text}>
+          <Text variant={isLargeText ? 'tag' : 'caption'} color={text}>
             {caption}
           </Text>
         </View>
@@ -96,7 +64,7 @@ function Banner({ banner }: { banner: AlertBannerState }) {
         style={styles.action}>
         <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: colors[text] }]} />
         {isLargeText ? (
-          <Icon name={isFired ? 'check' : 'close'} size={28} color={text} />
+          <Icon name={isFired ? 'check' : 'bell-off'} size={28} color={text} />
         ) : (
           <Text variant="label" color={text}>
             {t(isFired ? 'ride.banner.dismiss' : 'common.cancel')}
@@ -113,11 +81,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingEnd: spacing.sm,
     borderRadius: radii.card,
+    borderWidth: 1.5,
     boxShadow: shadows.floating,
   },
   link: {
     flex: 1,
-    minHeight: 54,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

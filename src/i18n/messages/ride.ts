@@ -63,6 +63,7 @@ export const rideMessages = defineMessages({
       limits: 'Silent mode, low volume, a battery saver or force-stopping the app can silence it.',
       start: 'Start alert',
       update: 'Update alert',
+      soundFailed: 'Your phone didn’t play the test sound. Try again.',
       settingsFailed: 'Couldn’t open the settings. Look for Manzil in your phone’s settings.',
     },
     needs: {
@@ -120,7 +121,7 @@ export const rideMessages = defineMessages({
     banner: {
       active: 'Alert on for {{station}}',
       alight: 'Get off at {{station}}',
-      alightCaption: 'Time to gather your things',
+      alightCaption: 'The stop after {{station}}',
       mode: {
         vehicleFeed: 'Following the live train',
         location: 'Following your location',
@@ -197,6 +198,7 @@ export const rideMessages = defineMessages({
       limits: 'సైలెంట్ మోడ్, తక్కువ వాల్యూమ్, బ్యాటరీ సేవర్ లేదా యాప్‌ను ఫోర్స్ స్టాప్ చేయడం వల్ల మోగకపోవచ్చు.',
       start: 'అలర్ట్ ప్రారంభించండి',
       update: 'అలర్ట్ మార్చండి',
+      soundFailed: 'మీ ఫోన్ పరీక్ష సౌండ్‌ను మోగించలేదు. మళ్లీ ప్రయత్నించండి.',
       settingsFailed: 'సెట్టింగ్స్ తెరవలేకపోయాం. ఫోన్ సెట్టింగ్స్‌లో మంజిల్ కోసం చూడండి.',
     },
     needs: {
@@ -254,7 +256,7 @@ export const rideMessages = defineMessages({
     banner: {
       active: '{{station}} అలర్ట్ ఆన్',
       alight: '{{station}} వద్ద దిగండి',
-      alightCaption: 'మీ సామాను సర్దుకోండి',
+      alightCaption: '{{station}} తర్వాతి స్టేషన్',
       mode: {
         vehicleFeed: 'లైవ్ రైలును అనుసరిస్తోంది',
         location: 'మీ లొకేషన్‌ను అనుసరిస్తోంది',
@@ -332,6 +334,7 @@ export const rideMessages = defineMessages({
         'سائلنٹ موڈ، کم آواز، بیٹری سیور یا ایپ کو زبردستی بند کرنے سے الرٹ خاموش رہ سکتا ہے۔',
       start: 'الرٹ شروع کریں',
       update: 'الرٹ اپ ڈیٹ کریں',
+      soundFailed: 'آپ کے فون نے آزمائشی آواز نہیں بجائی۔ دوبارہ کوشش کریں۔',
       settingsFailed: 'سیٹنگز نہیں کھل سکیں۔ فون کی سیٹنگز میں منزل تلاش کریں۔',
     },
     needs: {
@@ -392,7 +395,7 @@ export const rideMessages = defineMessages({
     banner: {
       active: '{{station}} کا الرٹ آن ہے',
       alight: '{{station}} پر اتریں',
-      alightCaption: 'اپنا سامان سمیٹ لیں',
+      alightCaption: 'یہ {{station}} کے بعد کا اسٹیشن ہے',
       mode: {
         vehicleFeed: 'لائیو ٹرین کے مطابق',
         location: 'آپ کی لوکیشن کے مطابق',

@@ -37,6 +37,7 @@ function AlertSetup({ journey }: { journey: PlannedJourney }) {
   const navigation = useNavigation();
   const setup = useAlertSetup(journey);
   const { dialog, progress } = setup;
+  const isToast = dialog === 'settingsFailed' || dialog === 'soundFailed';
   const timeRefusal = useTimedValue(now => getTimeRefusal(progress, now));
 
   function handleUseNextTrain() {
@@ -62,13 +63,11 @@ function AlertSetup({ journey }: { journey: PlannedJourney }) {
       subtitle={t('ride.alert.subtitle')}
       footer={<ScreenFooter>{mainButton}</ScreenFooter>}
       toast={
-        dialog === 'settingsFailed' && (
-          <Toast message={t('ride.alert.settingsFailed')} onTimeout={() => setup.setDialog(null)} />
+        isToast && (
+          <Toast message={t(`ride.alert.${dialog}`)} onTimeout={() => setup.setDialog(null)} />
         )
       }
-      sheet={
-        dialog && dialog !== 'settingsFailed' && <AlertSetupSheet name={dialog} setup={setup} />
-      }>
+      sheet={dialog && !isToast && <AlertSetupSheet name={dialog} setup={setup} />}>
       {timeRefusal && <TimeRefusalCallout refusal={timeRefusal} />}
       <AlertRouteCard
         progress={progress}

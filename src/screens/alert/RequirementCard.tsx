@@ -4,12 +4,14 @@ import { useStore } from 'zustand';
 import { Icon, IconTile, ListCard, ListRow, TextButton, type IconName } from '../../components';
 import { useStores } from '../../context/AppContext';
 import { joinLabel } from '../../i18n';
-import type { Tone } from '../../theme';
-import type { Refusal, Requirement } from './useAlertSetup';
+import { useTheme, type Tone } from '../../theme';
+import type { Requirement } from './useAlertSetup';
+
+type SoundRefusal = 'notificationsDenied' | 'soundFailed';
 
 interface RequirementCardProps {
   onFix: (requirement: Requirement) => void;
-  onSoundRefusal: (refusal: Refusal) => void;
+  onSoundRefusal: (refusal: SoundRefusal) => void;
 }
 
 /** Each permission with its effect on the alert and a way to fix it, and the test sound. */
@@ -72,27 +74,33 @@ export function RequirementCard({ onFix, onSoundRefusal }: RequirementCardProps)
   );
 }
 
-function TestSoundRow({ onRefusal }: { onRefusal: (refusal: Refusal) => void }) {
+function TestSoundRow({ onRefusal }: { onRefusal: (refusal: SoundRefusal) => void }) {
   const { t } = useTranslation();
   const { alert } = useStores();
   const [isPlaying, setIsPlaying] = useState(false);
 
-  // On Android the sound repeats until it is dismissed, so leaving the screen stops it too.
-  useEffect(() => {
-    if (isPlaying) {
-      return () => {
+  // On Android the sound repeats, so leaving the screen stops it, unless it may be an alert's.
+  useEffect(
+    () => () => {
+      if (isPlaying && !alert.state.getState().banner) {
         void alert.dismissAlert();
-      };
-    }
-  }, [alert, isPlaying]);
+      }
+    },
+    [alert, isPlaying],
+  );
 
   async function handleTest() {
     const result = await alert.playTestSound();
     if (result === 'played') {
       setIsPlaying(true);
     } else {
-      onRefusal(result);
+      onRefusal(result === 'notificationsDenied' ? result : 'soundFailed');
     }
+  }
+
+  function handleStop() {
+    void alert.dismissAlert();
+    setIsPlaying(false);
   }
 
   return (
@@ -102,7 +110,7 @@ function TestSoundRow({ onRefusal }: { onRefusal: (refusal: Refusal) => void }) 
       status={t(isPlaying ? 'ride.needs.sound.played' : 'ride.needs.sound.idle')}
       action={
         isPlaying
-          ? { label: t('ride.needs.sound.stop'), onPress: () => setIsPlaying(false) }
+          ? { label: t('ride.needs.sound.stop'), onPress: handleStop }
           : { label: t('ride.needs.sound.test'), onPress: handleTest }
       }
     />
@@ -119,6 +127,7 @@ interface RequirementRowProps {
 }
 
 function RequirementRow({ icon, tone, title, status, action }: RequirementRowProps) {
+  const { isLargeText } = useTheme();
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
@@ -128,7 +137,7 @@ function RequirementRow({ icon, tone, title, status, action }: RequirementRowPro
         action ? (
           <TextButton {...action} accessibilityLabel={joinLabel([action.label, title])} />
         ) : (
-          <Icon name="check-circle" color="accent" />
+          !isLargeText && <Icon name="check-circle" color="accent" />
         )
       }
     />

@@ -20,6 +20,8 @@ export type Requirement = Parameters<AlertController['fixRequirement']>[0];
 /** A refusal that needs the rider's answer. */
 export type Refusal = 'alertActive' | 'notificationsDenied' | 'notificationFailed';
 
+type Dialog = Refusal | 'nextStation' | 'settingsFailed' | 'soundFailed';
+
 /** Starts from what an active alert or Live tracking already knows of `journey`. */
 function getInitialSetup(stores: Stores, journey: PlannedJourney, now: number) {
   const { alert } = stores.alert.state.getState();
@@ -43,7 +45,7 @@ export function useAlertSetup(journey: PlannedJourney) {
   const [initialSetup] = useState(() => getInitialSetup(stores, journey, clock.now()));
   const [leadStations, setLeadStations] = useState<LeadStations>(initialSetup.leadStations);
   const [namedStation, setNamedStation] = useState<{ stationId: string; now: number } | null>(null);
-  const [dialog, setDialog] = useState<Refusal | 'nextStation' | 'settingsFailed' | null>(null);
+  const [dialog, setDialog] = useState<Dialog | null>(null);
   const [isStarting, setIsStarting] = useState(false);
 
   // Progress never goes backwards, so a corrected choice applies to the initial progress.

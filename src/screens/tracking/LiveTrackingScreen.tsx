@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components';
 import { getNameableStationIds, type PlannedJourney } from '../../domain';
 import type { ScreenProps } from '../../navigation/types';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { InstructionCallout } from './InstructionCallout';
 import { JourneyResolver } from './JourneyResolver';
 import { NextStationSheet, type LocationProblem } from './NextStationSheet';
@@ -18,7 +18,7 @@ import { TrackingSheet } from './TrackingSheet';
 import { useTrackingSession } from './useTrackingSession';
 
 /** The share of the height above the footer that the collapsed sheet covers. */
-const SHEET_HEIGHT_RATIOS = { normalText: 0.52, largeText: 0.6 };
+const SHEET_HEIGHT_RATIO = 0.52;
 
 export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
   const { t } = useTranslation();
@@ -35,14 +35,13 @@ export function LiveTrackingScreen({ route }: ScreenProps<'LiveTracking'>) {
 function LiveTracking({ journey }: { journey: PlannedJourney }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isLargeText } = useTheme();
   const session = useTrackingSession(journey);
   const [mapHeight, setMapHeight] = useState(0);
   const [picker, setPicker] = useState<{ locationProblem?: LocationProblem } | null>(null);
 
   const topInset = insets.top + MIN_TOUCH_SIZE + spacing.md;
-  const sheetRatio = SHEET_HEIGHT_RATIOS[isLargeText ? 'largeText' : 'normalText'];
-  const sheetHeight = Math.max(MIN_TOUCH_SIZE, Math.round(mapHeight * sheetRatio));
+  // The sheet refuses a height of 0, which `mapHeight` has before the first layout.
+  const sheetHeight = Math.max(MIN_TOUCH_SIZE, Math.round(mapHeight * SHEET_HEIGHT_RATIO));
 
   async function handleFollowPhone() {
     const result = await session.followPhone();

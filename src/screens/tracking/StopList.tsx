@@ -4,18 +4,28 @@ import { LineBadge, Text } from '../../components';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { joinLabel } from '../../i18n';
+import type { TrackingState } from '../../stores/tracking/createTrackingSession';
 import { getJourneyStops } from './getJourneyStops';
 import { JourneyStopRow } from './JourneyStopRow';
 import { useTrackingValue, type SessionProps } from './useTrackingSession';
 import { useTrainCaption } from './useTrainCaption';
 
-/** The last stop passed and those that remain. After the arrival, the whole journey. */
+/** After the arrival, the ends of each leg sum the journey up. */
+function selectStops({ view }: TrackingState) {
+  const stops = getJourneyStops(view);
+  return view.phase === 'arrived'
+    ? stops.filter(stop => stop.role !== 'pass').map(stop => ({ ...stop, isPassed: false }))
+    : stops;
+}
+
+/** The last stop passed and those that remain. */
 export function StopList({ session }: SessionProps) {
   const { t } = useTranslation();
   const { linesById } = useNetwork();
   const { getLineName, getStationName } = useNames();
   const getTrainCaption = useTrainCaption();
-  const stops = useTrackingValue(session, ({ view }) => getJourneyStops(view));
+  const stops = useTrackingValue(session, selectStops);
+  const hasArrived = useTrackingValue(session, ({ view }) => view.phase === 'arrived');
   const nextIndex = stops.findIndex(stop => !stop.isPassed);
 
   function renderStop(index: number) {
@@ -23,7 +33,8 @@ export function StopList({ session }: SessionProps) {
     const boardedTrain = role === 'board' && !isPassed ? train : null;
     const line = boardedTrain && linesById.get(boardedTrain.lineId);
     // The instruction above the list already describes the train that the rider waits for.
-    const caption = boardedTrain && index !== nextIndex && getTrainCaption(boardedTrain);
+    const isAwaited = index === nextIndex && !hasArrived;
+    const caption = boardedTrain && !isAwaited && getTrainCaption(boardedTrain);
     const label = joinLabel([
       getStationName(stationId),
       time,

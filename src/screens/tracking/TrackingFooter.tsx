@@ -29,7 +29,9 @@ export function TrackingFooter({ session, journey, onFollowPhone }: TrackingFoot
   const canSetAlert = !hasArrived && alertStatus === null;
 
   function handleDone() {
-    void alert.dismissAlert();
+    if (alertStatus === 'fired') {
+      void alert.dismissAlert();
+    }
     navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }
 

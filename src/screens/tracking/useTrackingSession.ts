@@ -9,6 +9,7 @@ import {
   type TrackingSession,
   type TrackingState,
 } from '../../stores/tracking/createTrackingSession';
+import { useAlertStatus } from './useAlertStatus';
 
 export interface SessionProps {
   session: TrackingSession;
@@ -19,6 +20,7 @@ export function useTrackingSession(journey: Journey): TrackingSession {
   const services = useServices();
   const { alert, liveTracking, network } = useStores();
   const isVisible = useIsScreenVisible();
+  const hasAlertFired = useAlertStatus(journey) === 'fired';
   const [session] = useState(() =>
     createTrackingSession({ services, networkStore: network, alertController: alert }, journey),
   );
@@ -34,6 +36,16 @@ export function useTrackingSession(journey: Journey): TrackingSession {
       return session.stop;
     }
   }, [isVisible, session]);
+
+  // An alert stops location when it fires, which is when the rider opens this screen from it.
+  useEffect(() => {
+    const { requirements } = alert.state.getState();
+    const hasLocation =
+      requirements?.locationPermission === 'background' && requirements.isLocationEnabled;
+    if (hasAlertFired && hasLocation) {
+      void session.followPhone();
+    }
+  }, [alert, hasAlertFired, session]);
 
   return session;
 }
