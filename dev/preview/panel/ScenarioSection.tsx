@@ -1,4 +1,4 @@
-import { useState, type FormEvent } from 'react';
+import { useState, useSyncExternalStore, type FormEvent } from 'react';
 import { useStore } from 'zustand';
 import { getLocalTime } from '../../../src/domain';
 import { formatTime, LANGUAGES, padTwoDigits, STATION_SCRIPTS } from '../../../src/i18n';
@@ -26,7 +26,8 @@ function formatInputValue(instant: number): string {
 /** The scenario parameters as a form. Apply restarts the app with those that were changed. */
 export function ScenarioSection({ scenario, services, stores }: PanelProps) {
   const settings = useStore(stores.settings, state => state.value);
-  const [initialTime] = useState(() => formatInputValue(services.clock.now()));
+  const { clock } = services;
+  const time = useSyncExternalStore(clock.subscribe, () => formatInputValue(clock.now()));
   const [changes, setChanges] = useState<ScenarioQuery>({});
   const [feedMode, setFeedMode] = useState(scenario.vehicleFeed ?? 'live');
 
@@ -48,7 +49,7 @@ export function ScenarioSection({ scenario, services, stores }: PanelProps) {
 
   function handleSubmit(event: FormEvent) {
     event.preventDefault();
-    const now = changes.now ? `${changes.now}+05:30` : new Date(services.clock.now()).toISOString();
+    const now = changes.now ? `${changes.now}+05:30` : new Date(clock.now()).toISOString();
     reloadScenario({ ...changes, now });
   }
 
@@ -64,7 +65,7 @@ export function ScenarioSection({ scenario, services, stores }: PanelProps) {
       <form onSubmit={handleSubmit}>
         <label className="panel-wide-field">
           Clock
-          <input type="datetime-local" required {...getFieldProps('now', initialTime)} />
+          <input type="datetime-local" required {...getFieldProps('now', time)} />
         </label>
         <SelectField
           label="Vehicle feed"
