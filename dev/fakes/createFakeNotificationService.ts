@@ -17,11 +17,11 @@ export interface FakeNotificationOptions extends Partial<NotificationSettings> {
   initialUrl?: string;
 }
 
-export interface ScheduledNotification extends AlertNotification {
+interface ScheduledNotification extends AlertNotification {
   showAt: number;
 }
 
-export interface ShownNotification extends AlertNotification {
+interface ShownNotification extends AlertNotification {
   shownAt: number;
   wasScheduled: boolean;
 }

@@ -20,6 +20,9 @@ const TOLERANCE_KM = 0.35;
 /** How far unconfirmed first fixes must advance to be on a train, not on the road below it. */
 const MIN_MOVEMENT_KM = 0.2;
 
+/** After a gap this long, a ride of one stop can be over before a second fix arrives. */
+const LONG_GAP_MS = 45 * SECOND_MS;
+
 /** A rider who is on the platform this long after the departure time is not on that train. */
 const MISSED_TRAIN_MS = MINUTE_MS;
 
@@ -100,6 +103,10 @@ function isConfirmed(progress: Progress, fixes: UnconfirmedFixes): boolean {
   }
   if (!isReachable(movementKm, fixes.lastAt - positionAt)) {
     return fixes.count >= 3;
+  }
+  const isAfterGap = lastFixAt !== null && fixes.lastAt - lastFixAt >= LONG_GAP_MS;
+  if (isAfterGap && rides[position.rideIndex].leg.stops.length === 2) {
+    return true;
   }
   const expected = getExpectedPosition(progress, fixes.lastAt);
   // A departure before the train is due has no tolerance, because it can fire the alert.

@@ -6,10 +6,10 @@ import { getLastStopIndex, getPathCoordinates } from './ridePath';
 import { getExpectedPosition } from './schedule';
 import type { Progress, ProgressSource, Ride, RoutePosition } from './types';
 
-export type TrackingPhase = 'beforeDeparture' | 'riding' | 'changing' | 'arrived';
+type TrackingPhase = 'beforeDeparture' | 'riding' | 'changing' | 'arrived';
 
 /** What the rider does next. `stopCount` includes the stop at `stationId`. */
-export type TrackingInstruction =
+type TrackingInstruction =
   | { kind: 'board'; stationId: string }
   | { kind: 'transfer'; stationId: string; stopCount: number; nextLeg: RideLeg }
   | { kind: 'alight'; stationId: string; stopCount: number }

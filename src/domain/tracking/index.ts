@@ -3,8 +3,6 @@ export {
   getCurrentStep,
   getProgressSource,
   getTrackingView,
-  type TrackingInstruction,
-  type TrackingPhase,
   type TrackingView,
 } from './getTrackingView';
 export { hasArrived } from './moveProgress';

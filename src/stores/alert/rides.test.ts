@@ -84,6 +84,15 @@ describe('for the one stop from Osmania Medical College to MGBS', () => {
     expect(app.getShownTimes()).toEqual(['09:03:10']);
   });
 
+  it('notifies with the first fix after a gap that covered an unscheduled departure', async () => {
+    const app = await createAppWithAlert(oneStop, '09:00');
+
+    await app.emitFixes(getStationFixes('OMC', '09:00', '09:01'));
+    await app.emitFixes(getScheduledFixes(oneStop, '09:02', '09:02', -100_000));
+
+    expect(app.getShownTimes()).toEqual(['09:02:00']);
+  });
+
   it('is silent after one fix 250 m out before the train is due', async () => {
     const app = await createAppWithAlert(oneStop, '09:00');
 
