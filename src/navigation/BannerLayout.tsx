@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AlertBanner } from '../components/AlertBanner';
-import { StorageFailureBanner } from '../components/StorageFailureBanner';
+import { AlertBanner, StorageFailureBanner } from '../components';
 import { InsetsProvider } from '../context/InsetsProvider';
 import { spacing } from '../theme';
 

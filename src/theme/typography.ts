@@ -52,12 +52,22 @@ export const FONT_FAMILIES: Record<Script, Record<Weight, string>> = {
   },
 };
 
-export const LINE_HEIGHT_RATIOS: Record<Script, number> = {
+const LINE_HEIGHT_RATIOS: Record<Script, number> = {
   latin: 1.3,
   telugu: 1.55,
   devanagari: 1.55,
   arabic: 1.7,
 };
+
+const LARGE_FONT_SIZE = 22;
+const LARGE_LATIN_LINE_HEIGHT_RATIO = 1.2;
+
+export function getLineHeight(script: Script, fontSize: number): number {
+  const isLargeLatin = script === 'latin' && fontSize >= LARGE_FONT_SIZE;
+  return Math.ceil(
+    fontSize * (isLargeLatin ? LARGE_LATIN_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIOS[script]),
+  );
+}
 
 export function getFontSize(variant: TextVariant, fontScale: number): number {
   const { fontSize, maxFontScale = 2 }: VariantStyle = TEXT_VARIANTS[variant];

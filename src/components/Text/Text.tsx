@@ -9,7 +9,7 @@ import { getScript, splitScriptRuns } from '../../i18n';
 import {
   FONT_FAMILIES,
   getFontSize,
-  LINE_HEIGHT_RATIOS,
+  getLineHeight,
   MONOSPACE_FONT,
   TEXT_VARIANTS,
   useTheme,
@@ -55,7 +55,7 @@ export function Text({
     color: colors[color],
     fontFamily: usesMonospace ? MONOSPACE_FONT : FONT_FAMILIES[script][weight],
     fontSize,
-    lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIOS[script]),
+    lineHeight: getLineHeight(script, fontSize),
     letterSpacing: script === 'latin' && weight === 'bold' ? fontSize * -0.02 : 0,
     // React Native turns `left` into `right` in a right-to-left layout.
     textAlign: isCentered ? 'center' : 'left',

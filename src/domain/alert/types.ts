@@ -23,7 +23,7 @@ export interface ArrivalAlert {
   state: AlertState;
   /** ISO 8601. */
   startedAt: string;
-  /** The journey's index in the plan's `routeOptions`, for the deep link. */
+  /** The `routeIndex` of the planned journey, for the deep link. */
   routeIndex: number;
   progress: Progress;
   /** One for each of `progress.rides`. */

@@ -4,6 +4,7 @@ export {
   getLineStations,
   getNearbyPlaces,
   getOpenLengthKm,
+  getOpenLines,
   getStation,
   getStationLines,
   isOpenStation,

@@ -63,9 +63,13 @@ export const getLineStations = memoizeByKey((network: Network, lineId: string): 
     }),
 );
 
+export function getOpenLines({ document }: Network): Line[] {
+  return document.lines.filter(line => line.status === 'open');
+}
+
 /** Returns the total length of the open lines. */
-export function getOpenLengthKm({ document }: Network): number {
-  const openLines = document.lines.filter(line => line.status === 'open');
+export function getOpenLengthKm(network: Network): number {
+  const openLines = getOpenLines(network);
   return roundToMeters(openLines.reduce((totalKm, line) => totalKm + line.lengthKm, 0));
 }
 

@@ -85,6 +85,6 @@ it('lists a station once when its name and a place near it both match', () => {
   expect(searchIds('kukatpally').filter(id => id === 'KUK')).toHaveLength(1);
 });
 
-it('lists at most eight stations for places', () => {
-  expect(searchStations(network, 'a').filter(({ place }) => place)).toHaveLength(8);
+it('lists at most four stations for places', () => {
+  expect(searchStations(network, 'a').filter(({ place }) => place)).toHaveLength(4);
 });

@@ -13,7 +13,7 @@ import { getSearchTerms, isPlace } from './searchIndex';
 
 /** The limit of a name in the network document. */
 const MAX_QUERY_LENGTH = 120;
-const MAX_PLACE_MATCH_COUNT = 8;
+const MAX_PLACE_MATCH_COUNT = 4;
 /** Beyond this distance from its nearest station, the metro does not go to a place. */
 const MAX_REACH_KM = 3;
 

@@ -1,5 +1,5 @@
 import { getScript } from '../../i18n/scripts';
-import { LINE_HEIGHT_RATIOS } from '../../theme/typography';
+import { getLineHeight } from '../../theme/typography';
 import type { ScreenSize } from '../types';
 
 /** Labels ignore the system's font scale, as they do in the platforms' own maps. */
@@ -60,7 +60,7 @@ export function measureName(name: string): MeasuredName {
   let measuredName = measuredNames.get(name);
   if (!measuredName) {
     const lines = wrapName(name);
-    const lineHeight = Math.ceil(LABEL_FONT_SIZE * LINE_HEIGHT_RATIOS[getScript(name)]);
+    const lineHeight = getLineHeight(getScript(name), LABEL_FONT_SIZE);
     const width = Math.max(...lines.map(estimateWidth));
     measuredName = { lines, width, height: lines.length * lineHeight };
     measuredNames.set(name, measuredName);

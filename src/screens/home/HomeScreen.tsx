@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, ExpiredTimetableNotice, IconButton, Screen } from '../../components';
-import { AdSlot } from '../../components/AdSlot';
-import { ServiceNotices } from '../../components/ServiceNotices';
+import {
+  AdSlot,
+  Button,
+  ExpiredTimetableNotice,
+  IconButton,
+  Screen,
+  ServiceNotices,
+} from '../../components';
 import { getLocalTime } from '../../domain';
 import { useNearestStation } from '../../hooks/useNearestStation';
 import { useTimedValue } from '../../hooks/useTimedValue';

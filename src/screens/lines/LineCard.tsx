@@ -9,7 +9,7 @@ import { formatDistance, joinCaption, joinLabel } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { getLineStops } from './getLineStops';
 import { LineStrip } from './LineStrip';
-import { useAreaNames } from './useAreaNames';
+import { useAreaNames } from '../../hooks/useAreaNames';
 
 const MAIN_AREA_COUNT = 4;
 

@@ -27,7 +27,7 @@ import { formatDistance, formatTime, joinCaption } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { getLineStops } from './getLineStops';
 import { LineStopRow } from './LineStopRow';
-import { useAreaNames } from './useAreaNames';
+import { useAreaNames } from '../../hooks/useAreaNames';
 
 export function LineDetail({ line }: { line: Line }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
+import { getOpenLines } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import type { ScreenProps } from '../../navigation/types';
-import { getOpenLines } from './getLineStops';
 import { LineDetail } from './LineDetail';
 
 export function LineScreen({ navigation, route }: ScreenProps<'Line'>) {

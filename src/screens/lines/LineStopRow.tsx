@@ -1,12 +1,11 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CardSegment, Icon, LineBadge, StatusLabel, Text } from '../../components';
+import { CardSegment, Icon, LineBadge, StationStopRow, StatusLabel } from '../../components';
 import { useNames } from '../../hooks/useNames';
 import { formatDistance, joinLabel } from '../../i18n';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import type { LineStop } from './getLineStops';
-import { StationStopRow } from './StationStopRow';
 
 interface LineStopRowProps {
   stop: LineStop;
@@ -18,7 +17,7 @@ interface LineStopRowProps {
 
 export function LineStopRow({ stop, color, isFirst, isLast, isNearest }: LineStopRowProps) {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+
   const { getLineName } = useNames();
   const { station, distanceKm, transfers } = stop;
   const distance = formatDistance(t, distanceKm, 1);
@@ -27,8 +26,7 @@ export function LineStopRow({ stop, color, isFirst, isLast, isNearest }: LineSto
     <CardSegment isFirst={isFirst} isLast={isLast} hasDivider={false}>
       <StationStopRow
         stationId={station.id}
-        // With large text the name needs the caption's column, and the distance moves below it.
-        caption={isLargeText ? undefined : distanceKm.toFixed(1)}
+        caption={distanceKm.toFixed(1)}
         description={joinLabel([
           distance,
           isNearest && t('lines.nearest'),
@@ -41,12 +39,7 @@ export function LineStopRow({ stop, color, isFirst, isLast, isNearest }: LineSto
         isFirst={isFirst}
         isLast={isLast}
         isMajor={isFirst || isLast || transfers.length > 0}>
-        <View style={[styles.badges, isLargeText && styles.largeBadges]}>
-          {isLargeText && (
-            <Text variant="overline" color="textSecondary">
-              {distance}
-            </Text>
-          )}
+        <View style={styles.badges}>
           {isNearest && (
             <StatusLabel tone="accent" icon="navigation-variant" label={t('lines.nearest')} />
           )}
@@ -73,5 +66,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  largeBadges: { width: '100%', columnGap: spacing.sm },
 });

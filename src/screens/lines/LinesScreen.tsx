@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, IconTile, ListRow, Screen } from '../../components';
-import { AdSlot } from '../../components/AdSlot';
-import { getOpenLengthKm } from '../../domain';
+import { AdSlot, Card, IconTile, ListRow, Screen } from '../../components';
+import { getOpenLengthKm, getOpenLines } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDistance, joinCaption } from '../../i18n';
-import { getOpenLines } from './getLineStops';
 import { LineCard } from './LineCard';
 
 export function LinesScreen() {

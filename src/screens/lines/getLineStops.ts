@@ -32,7 +32,3 @@ export function getLineStops(network: Network, lineId: string, direction: Direct
       .filter(({ line }) => line.status === 'open'),
   }));
 }
-
-export function getOpenLines({ document }: Network): Line[] {
-  return document.lines.filter(line => line.status === 'open');
-}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LineBadge, SegmentedControl, Sheet, Text } from '../../components';
-import { useMapPalette } from '../../components/MetroMap';
+import { LineBadge, SegmentedControl, Sheet, Text, useMapPalette } from '../../components';
 import { useStores } from '../../context/AppContext';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components';
-import { getOpenLengthKm, type BuildStatus, type Phase } from '../../domain';
+import { getOpenLengthKm, getOpenLines, type BuildStatus, type Phase } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDistance } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
-import { getOpenLines } from '../lines/getLineStops';
 
 const UNBUILT_COLORS = { construction: 'construction', planned: 'border' } as const;
 const UNBUILT_STATUSES = ['construction', 'planned'] as const;

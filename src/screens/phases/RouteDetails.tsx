@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Callout, Text } from '../../components';
+import { BuildStatusLabel, Callout, StationStopRow, Text } from '../../components';
 import { getStation, type PhaseRoute } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDate } from '../../i18n';
 import { fadeIn, spacing } from '../../theme';
-import { StationStopRow } from '../lines/StationStopRow';
-import { useAreaNames } from '../lines/useAreaNames';
-import { BuildStatusLabel } from './BuildStatusLabel';
+import { useAreaNames } from '../../hooks/useAreaNames';
 
 interface RouteDetailsProps {
   route: PhaseRoute;

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LineBadge, ListRow, StatusLabel } from '../../components';
+import { BuildStatusLabel, LineBadge, ListRow, StatusLabel } from '../../components';
 import type { PhaseRoute } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { joinLabel } from '../../i18n';
 import { useTheme } from '../../theme';
-import { BuildStatusLabel } from './BuildStatusLabel';
 import { RouteDetails } from './RouteDetails';
 import { useRouteText } from './useRouteText';
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile, LineBadge, ListCard, ListRow, Section } from '../../components';
 import {
   getLineStations,
+  getOpenLines,
   getStationLines,
   type Interchange,
   type Line,
@@ -13,8 +14,7 @@ import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDistance, joinCaption, joinLabel } from '../../i18n';
 import { useTheme } from '../../theme';
-import { getOpenLines } from '../lines/getLineStops';
-import { useAreaNames } from '../lines/useAreaNames';
+import { useAreaNames } from '../../hooks/useAreaNames';
 
 /** The station's lines, its walks to other stations, and its railway station. */
 export function ConnectionSection({ station }: { station: Station }) {

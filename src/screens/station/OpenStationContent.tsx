@@ -9,8 +9,8 @@ import {
   ListCard,
   ListRow,
   Section,
+  StationMap,
 } from '../../components';
-import { StationMap } from '../../components/StationMap';
 import type { OpenStation } from '../../domain';
 import { useOpenPlanner } from '../../hooks/useOpenPlanner';
 import { ConnectionSection } from './ConnectionSection';

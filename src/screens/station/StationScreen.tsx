@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LineBadgeGroup, Screen, UnplannedTripScreen } from '../../components';
-import { AdSlot } from '../../components/AdSlot';
+import { AdSlot, LineBadgeGroup, Screen, UnplannedTripScreen } from '../../components';
 import { getStationLines, isOpenStation, type Station } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';

@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, ListCard, Section, StatusLabel } from '../../components';
+import {
+  BuildStatusLabel,
+  Button,
+  EmptyState,
+  ListCard,
+  Section,
+  StatusLabel,
+} from '../../components';
 import type { Station } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import { spacing } from '../../theme';
-import { BuildStatusLabel } from '../phases/BuildStatusLabel';
 import { RouteRow } from '../phases/RouteRow';
 
 export function UnopenedStationContent({ station }: { station: Station }) {

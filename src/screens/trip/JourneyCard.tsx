@@ -47,8 +47,11 @@ export function JourneyCard({
           </View>
         ))}
       </View>
-      <Divider />
-      <CardFooter caption={t('common.board.scheduled')} action={departedAction} />
+      {getRideLegs(selected.journey).length > 0 && (
+        <>
+          <Divider /> <CardFooter caption={t('common.board.scheduled')} action={departedAction} />
+        </>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, MetricGroup, Text, type Metric } from '../../components';
-import { TripMap } from '../../components/TripMap';
+import { Card, MetricGroup, Text, TripMap, type Metric } from '../../components';
 import type { PlannedTripSummary } from '../../domain';
 import { formatDistance, formatFare, joinLabel } from '../../i18n';
 import { spacing } from '../../theme';
@@ -21,7 +20,9 @@ export function TripOverviewCard({ summary, onShowDetails }: TripOverviewCardPro
   const { fareInr, operatorFareInr, selected } = summary;
   const minutes = { count: selected.travelMinutes };
   const metrics = [
-    createMetric(t('trip.fare'), fareInr > 0 ? formatFare(fareInr) : t('trip.noFare')),
+    fareInr > 0
+      ? createMetric(t('trip.fare'), formatFare(fareInr))
+      : createMetric(t('trip.onFoot'), t('trip.noFare')),
     createMetric(
       t('trip.typicalTime'),
       t('common.minutes', minutes),

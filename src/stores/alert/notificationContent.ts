@@ -1,5 +1,6 @@
 import { type ArrivalAlert, getJourneyStation } from '../../domain';
 import { getLineName, getStationName, type Language } from '../../i18n';
+import { getTrackingUrl } from '../../navigation/links';
 import type {
   AlertNotification,
   OngoingNotification,
@@ -11,9 +12,13 @@ export function getNotificationId(alert: ArrivalAlert, rideIndex: number): strin
   return `${alert.id}.${rideIndex}`;
 }
 
-function getTrackingUrl({ originId, destinationId, progress, routeIndex }: ArrivalAlert): string {
-  const query = `departAt=${progress.journey.departAt}&routeIndex=${routeIndex}`;
-  return `manzil://trip/${originId}/${destinationId}/live?${query}`;
+function getAlertUrl({ originId, destinationId, progress, routeIndex }: ArrivalAlert): string {
+  return getTrackingUrl({
+    originId,
+    destinationId,
+    routeIndex,
+    departAt: progress.journey.departAt,
+  });
 }
 
 function getName({ settings }: AlertDependencies, alert: ArrivalAlert, stationId: string): string {
@@ -61,7 +66,7 @@ export function buildRideNotification(
     id: getNotificationId(alert, rideIndex),
     title: i18n.t(`notifications.${isEstimate ? 'estimatedTitle' : 'title'}.${kind}`),
     body: sentences.filter(Boolean).join(' '),
-    url: getTrackingUrl(alert),
+    url: getAlertUrl(alert),
   };
 }
 
@@ -79,7 +84,7 @@ export function buildOngoingNotification(
     body: i18n.t(`notifications.ongoing.${isWaiting ? 'board' : 'nextStation'}`, {
       station: getName(dependencies, alert, stationId),
     }),
-    url: getTrackingUrl(alert),
+    url: getAlertUrl(alert),
     cancelLabel: i18n.t('notifications.ongoing.cancel'),
   };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StatusLabel } from '../../components';
+import { StatusLabel } from '../StatusLabel';
 import type { BuildStatus } from '../../domain';
 import type { Tone } from '../../theme';
 

@@ -1,6 +1,6 @@
-import type { Network } from '../../domain';
-import { useNames } from '../../hooks/useNames';
-import { useNetwork } from '../../hooks/useNetwork';
+import type { Network } from '../domain';
+import { useNames } from './useNames';
+import { useNetwork } from './useNetwork';
 
 /**
  * Finds the station or place called `name`. A place's aliases are left out: they are search terms,

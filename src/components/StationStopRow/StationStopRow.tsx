@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { TimelineRow, type TrackSegment } from '../../components';
+import { TimelineRow, type TrackSegment } from '../Timeline';
 import { useNames } from '../../hooks/useNames';
 import { joinLabel } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
