@@ -1,5 +1,5 @@
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
-import { Dimensions, I18nManager } from 'react-native';
+import { Dimensions, I18nManager, TextInput } from 'react-native';
 import { FONT_FAMILIES, MONOSPACE_FONT } from '../../src/theme';
 
 /** Registers the fonts under the names that the native projects give them. */
@@ -22,4 +22,9 @@ export function applySystemSettings(fontScale: number, isRightToLeft: boolean): 
   const applyFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
   applyFontScale();
   Dimensions.addEventListener('change', applyFontScale);
+}
+
+/** Adds a function that the bottom sheet calls and react-native-web lacks. It tracks a keyboard. */
+export function addMissingTextInputApi(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 }

@@ -9,7 +9,7 @@ import { createRideSimulator } from '../ride/createRideSimulator';
 import { openAppUrl } from './appUrls';
 import { createBrowserStorage } from './createBrowserStorage';
 import { createPreviewServices } from './createPreviewServices';
-import { applySystemSettings, loadFonts } from './emulatePhone';
+import { addMissingTextInputApi, applySystemSettings, loadFonts } from './emulatePhone';
 import { PreviewPanel } from './panel/PreviewPanel';
 import type { PanelProps } from './panel/types';
 import { PhoneFrame } from './PhoneFrame';
@@ -50,6 +50,7 @@ async function startPreview(container: HTMLElement) {
   const isRightToLeft = isRightToLeftLanguage(uiLanguage);
   document.documentElement.lang = uiLanguage;
   applySystemSettings(scenario.fontScale ?? 1, isRightToLeft);
+  addMissingTextInputApi();
   await loadFonts();
 
   const services = createPreviewServices(scenario, isRightToLeft);

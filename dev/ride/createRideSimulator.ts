@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getRideLegs, SECOND_MS, type RideLeg } from '../../src/domain';
+import { getTrackingUrl } from '../../src/navigation/links';
 import type { JourneyParams } from '../../src/navigation/types';
+import { getJourneyParams } from '../../src/screens/tracking/findJourney';
 import type { Stores } from '../../src/stores/createStores';
 import type { FakeClock } from '../fakes/createFakeClock';
 import type { FakeLocationService } from '../fakes/createFakeLocationService';
 import { getScheduledPosition } from '../operatorServer/getScheduledPosition';
-import { findRideJourney, getTrackingUrl } from './findRideJourney';
+import { findRideJourney } from './findRideJourney';
 
 export const RIDE_SPEEDS = [1, 30] as const;
 export type RideSpeed = (typeof RIDE_SPEEDS)[number];
@@ -79,7 +81,7 @@ export function createRideSimulator(options: RideSimulatorOptions): RideSimulato
       return false;
     }
     if (journey) {
-      openUrl(getTrackingUrl(journey));
+      openUrl(getTrackingUrl(getJourneyParams(journey)));
     }
     rideLegs(legs, speed);
     return true;

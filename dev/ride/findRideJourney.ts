@@ -1,7 +1,6 @@
 import { isAlertActive, type PlannedJourney } from '../../src/domain';
-import { URL_PREFIX } from '../../src/navigation/links';
 import type { JourneyParams } from '../../src/navigation/types';
-import { findJourney, getJourneyParams } from '../../src/screens/tracking/findJourney';
+import { findJourney } from '../../src/screens/tracking/findJourney';
 import type { Stores } from '../../src/stores/createStores';
 
 /** Kukatpally to HITEC City, with a transfer at Ameerpet. */
@@ -20,10 +19,4 @@ export function findRideJourney(
   const { network } = stores.network.getState();
   const result = findJourney(network, null, visibleParams ?? SAMPLE_TRIP, now);
   return result.status === 'planned' ? result.journey : null;
-}
-
-export function getTrackingUrl(journey: PlannedJourney): string {
-  const { originId, destinationId, departAt, routeIndex } = getJourneyParams(journey);
-  const query = `departAt=${departAt}&routeIndex=${routeIndex}`;
-  return `${URL_PREFIX}trip/${originId}/${destinationId}/live?${query}`;
 }

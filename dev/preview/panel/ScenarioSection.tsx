@@ -1,7 +1,7 @@
 import { useState, useSyncExternalStore, type FormEvent } from 'react';
 import { useStore } from 'zustand';
-import { getLocalTime } from '../../../src/domain';
-import { formatTime, LANGUAGES, padTwoDigits, STATION_SCRIPTS } from '../../../src/i18n';
+import { getLocalTime, padTwoDigits } from '../../../src/domain';
+import { formatTime, LANGUAGES, STATION_SCRIPTS } from '../../../src/i18n';
 import { APPEARANCES } from '../../../src/stores/settings/createSettingsStore';
 import { DEFAULT_POSITION } from '../../ride/defaultPosition';
 import { FAKE_OPTIONS, reloadScenario, storeScenario, type ScenarioQuery } from '../scenario';

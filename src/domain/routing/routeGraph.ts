@@ -1,4 +1,10 @@
-import { getLineStations, type Direction, type Network, type StationOnLine } from '../network';
+import {
+  getLineStations,
+  getOpenLines,
+  type Direction,
+  type Network,
+  type StationOnLine,
+} from '../network';
 import { groupBy } from '../network/collections';
 import { memoize } from '../network/memoize';
 
@@ -87,9 +93,7 @@ export function findStop(
 }
 
 export const getRouteGraph = memoize((network: Network): RouteGraph => {
-  const stops = network.document.lines
-    .filter(line => line.status === 'open')
-    .flatMap(line => createLineStops(network, line.id));
+  const stops = getOpenLines(network).flatMap(line => createLineStops(network, line.id));
   const stopsByStationId = groupBy(stops, stop => stop.stationId);
   const transfers = network.document.interchanges.flatMap(interchange => {
     const from = findStop({ stopsByStationId }, interchange.stationId, interchange.fromLineId);
