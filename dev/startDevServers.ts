@@ -2,11 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { startOperatorServer } from './operatorServer/startOperatorServer';
 import { PORTS } from './ports';
 
 const LOOPBACK_HOST = '127.0.0.1';
+const METRO_POLL_INTERVAL_MS = 250;
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 
 /** Rejects when `host` is not an address of this machine. */
@@ -59,7 +61,7 @@ async function startMetro(host: string): Promise<string> {
   const cliPath = path.join(PROJECT_ROOT, 'node_modules/react-native/cli.js');
   const metro = spawn(process.execPath, [cliPath, ...args], {
     cwd: PROJECT_ROOT,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'inherit', 'inherit'],
   });
   process.on('exit', () => metro.kill());
   metro.on('exit', exitCode => {
@@ -68,12 +70,14 @@ async function startMetro(host: string): Promise<string> {
     }
   });
   // Metro's long greeting comes first, so that the addresses stay in view.
-  metro.stdout.pipe(process.stdout);
-  await new Promise(resolve => {
-    metro.stdout.on('data', chunk => String(chunk).includes('Dev server ready') && resolve(null));
-    metro.on('exit', resolve);
-  });
-  return metro.exitCode === null ? `http://${host}:${port}` : 'not started: see its error above.';
+  const url = `http://${host}:${port}`;
+  while (metro.exitCode === null && metro.signalCode === null) {
+    if (await fetch(`${url}/status`).catch(() => null)) {
+      return url;
+    }
+    await setTimeout(METRO_POLL_INTERVAL_MS);
+  }
+  return 'not started: see its error above.';
 }
 
 async function startDevServers() {
