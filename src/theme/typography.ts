@@ -14,9 +14,9 @@ export const TEXT_VARIANTS = {
   headline: { fontSize: 32, weight: 'bold', maxFontScale: 1.2 },
   title: { fontSize: 26, weight: 'bold', maxFontScale: 1.3 },
   metric: { fontSize: 22, weight: 'bold', maxFontScale: 1.6 },
-  heading: { fontSize: 17, weight: 'bold', maxFontScale: 1.8 },
-  bodyStrong: { fontSize: 16, weight: 'semibold' },
-  body: { fontSize: 15, weight: 'regular' },
+  heading: { fontSize: 17, weight: 'bold', maxFontScale: 1.7 },
+  bodyStrong: { fontSize: 16, weight: 'semibold', maxFontScale: 1.8 },
+  body: { fontSize: 15, weight: 'regular', maxFontScale: 1.85 },
   label: { fontSize: 14, weight: 'semibold' },
   caption: { fontSize: 13.5, weight: 'regular' },
   tag: { fontSize: 12, weight: 'semibold' },
@@ -56,7 +56,7 @@ const LINE_HEIGHT_RATIOS: Record<Script, number> = {
   latin: 1.3,
   telugu: 1.55,
   devanagari: 1.55,
-  arabic: 1.7,
+  arabic: 1.6,
 };
 
 const LARGE_FONT_SIZE = 22;
@@ -69,7 +69,13 @@ export function getLineHeight(script: Script, fontSize: number): number {
   );
 }
 
-export function getFontSize(variant: TextVariant, fontScale: number): number {
+export function getFontSize(
+  variant: TextVariant,
+  fontScale: number,
+  script: Script = 'latin',
+): number {
   const { fontSize, maxFontScale = 2 }: VariantStyle = TEXT_VARIANTS[variant];
-  return fontSize * Math.min(fontScale, maxFontScale);
+  // Naskh letters are small for their font size.
+  const scriptOffset = script === 'arabic' ? 1 : 0;
+  return (fontSize + scriptOffset) * Math.min(fontScale, maxFontScale);
 }

@@ -18,7 +18,7 @@ import { getSquare } from '../../map/labels/placements';
 import { createDotOverlay, createPathOverlay } from '../../map/overlays';
 import { createProjection, toWorldPoint } from '../../map/projection';
 import type { MapInsets, MapMarker, MapScene, ScreenPoint } from '../../map/types';
-import { useTheme } from '../../theme';
+import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
 import { ATTRIBUTION_HEIGHT, getControlRects, MapControls } from './MapControls';
 import type { RecenterAction } from './MapControls';
 import { MapLabel } from './MapLabel';
@@ -86,6 +86,7 @@ export function MetroMap(props: MetroMapProps) {
   }, [zoom, onZoomChange]);
 
   const controls = { bottomInset: insets.bottom, recenterAction };
+  const isCovered = viewport !== null && viewport.height - insets.bottom < MIN_TOUCH_SIZE;
   let labels: PlacedLabel[] = [];
   if (viewport) {
     const obstacles = getControlRects(viewport, controls, isRightToLeft);
@@ -147,7 +148,7 @@ export function MetroMap(props: MetroMapProps) {
           onPress={handlePress}
         />
       </View>
-      <MapControls {...controls} />
+      {!isCovered && <MapControls {...controls} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { BackButton } from '../IconButton';
 import { Text, TextSpan } from '../Text';
 
@@ -18,34 +18,43 @@ export function ScreenHeader({
   hasBackButton = true,
   trailing,
 }: ScreenHeaderProps) {
+  const { isLargeText } = useTheme();
+  // Between two buttons, large text would have room for one word a line.
+  const isStacked = isLargeText && hasBackButton;
+  const texts = (
+    <View style={!isStacked && styles.inlineTexts}>
+      <Text variant="title" role="heading" aria-label={title}>
+        {title}
+        <TextSpan color="accent">.</TextSpan>
+      </Text>
+      {subtitle ? (
+        <Text variant="overline" color="textSecondary">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+
   return (
     <View style={styles.header}>
-      {hasBackButton && <BackButton />}
-      <View style={styles.texts}>
-        <Text variant="title" role="heading" aria-label={title}>
-          {title}
-          <TextSpan color="accent">.</TextSpan>
-        </Text>
-        {subtitle ? (
-          <Text variant="overline" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+      <View style={styles.row}>
+        {hasBackButton && <BackButton />}
+        {!isStacked && texts}
+        {trailing}
       </View>
-      {trailing}
+      {isStacked && texts}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 68,
+  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  row: {
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
   },
-  texts: { flex: 1 },
+  inlineTexts: { flex: 1 },
 });

@@ -36,20 +36,20 @@ export function Text({
   children,
   ...nativeProps
 }: TextProps) {
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, isLargeText } = useTheme();
   const { i18n } = useTranslation();
   const { weight, isMonospace }: VariantStyle = TEXT_VARIANTS[variant];
   const plainText = Children.toArray(children)
     .filter(child => typeof child === 'string')
     .join('');
   const script = getScript(plainText);
-  const fontSize = getFontSize(variant, isScalable ? fontScale : 1);
-  // The monospace font is Latin only, and has no rupee sign.
+  const fontSize = getFontSize(variant, isScalable ? fontScale : 1, script);
+  // The monospace font is Latin only and has no rupee sign. As large text it is too wide for words.
   const usesMonospace =
     isMonospace &&
     script === 'latin' &&
     !plainText.includes('₹') &&
-    (variant === 'time' || i18n.language === 'en');
+    (variant === 'time' || (i18n.language === 'en' && !isLargeText));
 
   const variantStyle: TextStyle = {
     color: colors[color],

@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const plannerMessages = defineMessages({
   en: {
+    title: 'Plan trip',
     origin: 'From',
     destination: 'To',
     swap: 'Swap stations',
@@ -17,8 +18,8 @@ export const plannerMessages = defineMessages({
     clearRecent: 'Clear',
     search: {
       placeholders: {
-        origin: 'From which station?',
-        destination: 'To which station or place?',
+        origin: 'From where?',
+        destination: 'Where to?',
         home: 'Find a station',
         map: 'Find a station',
       },
@@ -35,6 +36,7 @@ export const plannerMessages = defineMessages({
     },
   },
   te: {
+    title: 'ప్రయాణ ప్లాన్',
     origin: 'ఎక్కడి నుండి',
     destination: 'ఎక్కడికి',
     swap: 'స్టేషన్లను అటూ ఇటూ మార్చండి',
@@ -50,8 +52,8 @@ export const plannerMessages = defineMessages({
     clearRecent: 'తొలగించు',
     search: {
       placeholders: {
-        origin: 'ఏ స్టేషన్ నుండి?',
-        destination: 'ఎక్కడికి వెళ్లాలి?',
+        origin: 'ఎక్కడి నుండి?',
+        destination: 'ఎక్కడికి?',
         home: 'స్టేషన్ వెతకండి',
         map: 'స్టేషన్ వెతకండి',
       },
@@ -68,6 +70,7 @@ export const plannerMessages = defineMessages({
     },
   },
   ur: {
+    title: 'سفر کا منصوبہ',
     origin: 'کہاں سے',
     destination: 'کہاں تک',
     swap: 'اسٹیشن آپس میں بدلیں',

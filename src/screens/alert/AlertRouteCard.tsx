@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, StatusLabel, Text, TextButton } from '../../components';
+import { Card, CardFooter, Divider, StatusLabel } from '../../components';
 import {
   getAlertTriggers,
   getTrackingView,
@@ -12,7 +12,6 @@ import {
 import { useNames } from '../../hooks/useNames';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { joinLabel } from '../../i18n';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { getJourneyStops } from '../tracking/getJourneyStops';
 import { JourneyStopRow } from '../tracking/JourneyStopRow';
 
@@ -74,28 +73,18 @@ export function AlertRouteCard({
         })}
       </View>
       <Divider />
-      <View style={styles.onBoard}>
-        <Text variant="caption" color="textSecondary">
-          {namedStationId
+      <CardFooter
+        caption={
+          namedStationId
             ? t('ride.alert.onBoardNext', { station: getStationName(namedStationId) })
-            : t('ride.alert.onBoard')}
-        </Text>
-        <TextButton label={t('ride.nextStation.choose')} onPress={onChooseNextStation} />
-      </View>
+            : t('ride.alert.onBoard')
+        }
+        action={{ label: t('ride.nextStation.choose'), onPress: onChooseNextStation }}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: 14, paddingVertical: 6 },
-  onBoard: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
 });

@@ -5,7 +5,7 @@ const TRIP_URL = 'manzil://plan?originId=KUK&destinationId=HTC';
 
 async function searchDestination(query) {
   await pressControl(/^To,/);
-  fireEvent.changeText(screen.getByLabelText('To which station or place?'), query);
+  fireEvent.changeText(screen.getByLabelText('Where to?'), query);
 }
 
 it.each([

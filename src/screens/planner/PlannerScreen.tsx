@@ -31,7 +31,7 @@ export function PlannerScreen({ navigation, route }: ScreenProps<'Planner'>) {
 
   return (
     <Screen
-      title={t('common.planTrip')}
+      title={t('planner.title')}
       footer={
         <ScreenFooter>
           <Button

@@ -98,7 +98,7 @@ function NumberGrid({ label, values, selectedValue, onSelect }: NumberGridProps)
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   group: { gap: spacing.xs },
   grid: {
     flexDirection: 'row',
@@ -107,7 +107,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   cell: {
-    width: '16.66%',
+    width: isLargeText ? '25%' : '16.66%',
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon, ListRowContent, Text } from '../../components';
 import type { SavedTrip } from '../../stores/savedTrips/savedTrip';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
@@ -63,20 +64,22 @@ export const SwipeableTripRow = memo(function SwipeableTripRowContent({
   );
 });
 
-function renderDeleteAction() {
-  return <DeleteAction />;
+function renderDeleteAction(progress: SharedValue<number>) {
+  return <DeleteAction progress={progress} />;
 }
 
-function DeleteAction() {
+function DeleteAction({ progress }: { progress: SharedValue<number> }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // At rest it is transparent, or it would tint the card's rounded corners.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   return (
-    <View aria-hidden style={styles.deleteAction}>
+    <Animated.View aria-hidden style={[styles.deleteAction, visibility]}>
       <Icon name="trash-can-outline" color="onDanger" />
       <Text variant="label" color="onDanger">
-        {t('saved.delete')}
-      </Text>
-    </View>
+        {t('saved.delete')}{' '}
+      </Text>{' '}
+    </Animated.View>
   );
 }
 
