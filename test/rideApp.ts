@@ -3,7 +3,7 @@ import { getScheduledFix, parseClockTime, planJourney } from './fixtures/ride';
 import { flushPromises } from './renderApp';
 
 /** The 09:02 from Kukatpally. It changes at Ameerpet (09:14, 09:20) and ends at HITEC City, 09:37. */
-export const JOURNEY = planJourney('KUK', 'HTC', '09:01');
+const JOURNEY = planJourney('KUK', 'HTC', '09:01');
 
 export const TRACKING_URL = `manzil://trip/KUK/HTC/live?departAt=${JOURNEY.departAt}`;
 export const ALERT_URL = `manzil://trip/KUK/HTC/alert?departAt=${JOURNEY.departAt}`;

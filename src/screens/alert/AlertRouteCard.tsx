@@ -26,7 +26,7 @@ function getMessageKey({ isAfterDeparture, isTransfer }: AlertTrigger): MessageK
 
 /** Returns the ends of each leg and the stops where the alert fires. */
 function getAlertStops(view: TrackingView, leadStations: LeadStations) {
-  const allTriggers = getAlertTriggers(view.journey, leadStations);
+  const allTriggers = view.phase === 'arrived' ? [] : getAlertTriggers(view.journey, leadStations);
   const triggers = allTriggers.slice(allTriggers.findIndex(({ leg }) => leg === view.leg));
   return getJourneyStops(view).flatMap((stop, index, stops) => {
     const trigger = triggers.find(

@@ -55,7 +55,7 @@ export function NextStopSummary({ session }: SessionProps) {
         </Text>
         {!isLargeText && sourceLabel}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, !isLargeText && styles.unwrappedRow]}>
         <Text variant="headline" role="heading" style={styles.station}>
           {stationName}
         </Text>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  unwrappedRow: { flexWrap: 'nowrap' },
   station: { flexShrink: 1 },
 });

@@ -29,7 +29,8 @@ export function SourceNotice({ session, onChooseNextStation }: SourceNoticeProps
     return <Callout icon="access-point-off" body={t('ride.tracking.unavailable')} />;
   }
   if (isFollowingPhone && !hasArrived) {
-    return <Callout icon="crosshairs-gps" body={t('ride.tracking.following')} />;
+    const messageKey = source === 'location' ? 'following' : 'alsoFollowing';
+    return <Callout icon="crosshairs-gps" body={t(`ride.tracking.${messageKey}`)} />;
   }
   return null;
 }
