@@ -39,6 +39,7 @@ function restrictImports(files, patterns) {
 module.exports = [
   { ignores: ['android', 'ios', 'coverage', 'screenshots', 'test-results', 'playwright-report'] },
   ...reactNativeConfig,
+  { files: ['**/*.mts'], plugins: { '@typescript-eslint': typescriptEslint.plugin } },
   {
     files: ['**/*.{ts,mts,tsx}'],
     languageOptions: { parser: typescriptEslint.parser },

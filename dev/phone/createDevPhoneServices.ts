@@ -4,11 +4,11 @@ import { createPhoneServices } from '../../src/services/createPhoneServices';
 import type { NotificationService } from '../../src/services/notifications/NotificationService';
 import type { Services } from '../../src/services/Services';
 import { createFakeAdProvider } from '../fakes/createFakeAdProvider';
-import { createFakeLocationService } from '../fakes/createFakeLocationService';
 import { createFakePushGateway } from '../fakes/createFakePushGateway';
 import { createFakeVehicleFeed } from '../fakes/createFakeVehicleFeed';
 import { PORTS } from '../ports';
 import { createOffsetClock, type OffsetClock } from '../ride/createOffsetClock';
+import { createScriptedLocation } from '../ride/createScriptedLocation';
 import { DEFAULT_POSITION } from '../ride/defaultPosition';
 
 export type DevPhoneServices = ReturnType<typeof createDevPhoneServices>;
@@ -51,7 +51,7 @@ export function createDevPhoneServices() {
     ...phoneServices,
     ads: createFakeAdProvider(),
     clock,
-    location: createFakeLocationService(fix),
+    location: createScriptedLocation(clock, fix),
     notifications: scheduleBySystemClock(phoneServices.notifications, clock),
     push: createFakePushGateway(),
     vehicleFeed: createFakeVehicleFeed(clock, 'live'),

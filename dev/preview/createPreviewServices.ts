@@ -6,12 +6,12 @@ import { createHttpNetworkDataSource } from '../../src/services/networkData/crea
 import type { Services } from '../../src/services/Services';
 import { createFakeAdProvider } from '../fakes/createFakeAdProvider';
 import { createFakeDeviceService } from '../fakes/createFakeDeviceService';
-import { createFakeLocationService } from '../fakes/createFakeLocationService';
 import { createFakeNetworkDataSource } from '../fakes/createFakeNetworkDataSource';
 import { createFakeNotificationService } from '../fakes/createFakeNotificationService';
 import { createFakePermissionService } from '../fakes/createFakePermissionService';
 import { createFakePushGateway, SAMPLE_NOTICE_MESSAGE } from '../fakes/createFakePushGateway';
 import { createFakeVehicleFeed } from '../fakes/createFakeVehicleFeed';
+import { createScriptedLocation } from '../ride/createScriptedLocation';
 import { DEFAULT_POSITION } from '../ride/defaultPosition';
 import { createBrowserStorage } from './createBrowserStorage';
 import { createPreviewClock } from './createPreviewClock';
@@ -49,11 +49,14 @@ function createBrowserDevice(isRightToLeft: boolean): DeviceService {
   };
 }
 
-function createScenarioLocation(scenario: Scenario, now: number) {
+function createScenarioLocation(scenario: Scenario, clock: Clock) {
   const { lat = DEFAULT_POSITION.lat, lon = DEFAULT_POSITION.lon } = scenario;
   const accuracyMeters = scenario.location === 'approximate' ? 2000 : 15;
-  const fix = { lat, lon, accuracyMeters, timestamp: now };
-  const location = createFakeLocationService(scenario.location === 'locating' ? undefined : fix);
+  const fix = { lat, lon, accuracyMeters, timestamp: clock.now() };
+  const location = createScriptedLocation(
+    clock,
+    scenario.location === 'locating' ? undefined : fix,
+  );
   location.setEnabled(scenario.location !== 'off');
   return location;
 }
@@ -88,7 +91,7 @@ export function createPreviewServices(scenario: Scenario, isRightToLeft: boolean
     clock,
     device: createBrowserDevice(isRightToLeft),
     feedbackEmail: 'feedback@manzil.example',
-    location: createScenarioLocation(scenario, clock.now()),
+    location: createScenarioLocation(scenario, clock),
     MapView: PreviewMapView,
     networkData: networkDataUrl
       ? createHttpNetworkDataSource(networkDataUrl)

@@ -53,6 +53,6 @@ export function createStores(services: Services) {
     persistedStores,
     synchronizeAll,
     /** Resolves when the stored state has been read, or has failed to be. */
-    loaded: Promise.all([synchronizeAll(), network.start(), notices.start(), alert.start()]),
+    loaded: Promise.allSettled([synchronizeAll(), network.start(), notices.start(), alert.start()]),
   };
 }

@@ -5,6 +5,6 @@ export {
   MAX_NETWORK_DISTANCE_KM,
   MAX_WALK_KM,
 } from './distance';
-export { getLinePath, type LinePath } from './linePath';
+export { getLinePath } from './linePath';
 export { getNearestStations, type StationDistance } from './nearestStations';
 export type * from './types';

@@ -213,6 +213,5 @@ export type NearbyPlace = z.infer<typeof nearbyPlaceSchema>;
 export type Place = z.infer<typeof placeSchema>;
 export type Phase = z.infer<typeof phaseSchema>;
 export type PhaseRoute = z.infer<typeof phaseRouteSchema>;
-export type SponsorBanner = z.infer<typeof sponsorBannerSchema>;
 export type BuildStatus = z.infer<typeof status>;
 export type Direction = Pattern['direction'];

@@ -1,4 +1,4 @@
-export { getDayTypes, getTimetableDate, isTimetableExpired, type DayType } from './calendar';
+export { getDayTypes, getTimetableDate, isTimetableExpired } from './calendar';
 export {
   getDayDepartures,
   getDirectionBoards,
@@ -17,7 +17,6 @@ export {
   MINUTE_MS,
   padTwoDigits,
   SECOND_MS,
-  type LocalTime,
 } from './time';
 export { getTrainTrip, getTrainTrips } from './trainTrips';
 export type * from './types';

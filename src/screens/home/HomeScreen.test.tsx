@@ -65,6 +65,16 @@ describe('with location', () => {
     expect(screen.getByText(/^You’re 12\d km from the nearest metro station.$/)).toBeOnTheScreen();
   });
 
+  it('drops a position that is hours old when the app returns to the foreground', async () => {
+    const { services } = await renderApp();
+    act(() => services.clock.advanceTime(9 * 60 * 60_000));
+
+    act(() => services.device.emitAppState(true));
+    await flushPromises();
+
+    expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+  });
+
   it('stops watching location when another screen covers it', async () => {
     const { services } = await renderApp();
 

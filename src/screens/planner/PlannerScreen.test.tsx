@@ -35,7 +35,12 @@ it('fills the origin when the first fix arrives', async () => {
   await pressControl('Use nearest');
 
   act(() =>
-    services.location.emitFix({ lat: 17.4965, lon: 78.373, accuracyMeters: 10, timestamp: 0 }),
+    services.location.emitFix({
+      lat: 17.4965,
+      lon: 78.373,
+      accuracyMeters: 10,
+      timestamp: services.clock.now(),
+    }),
   );
 
   expect(screen.getByLabelText('From, Miyapur')).toBeOnTheScreen();

@@ -1,9 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { hasMovedEnough, type Coordinates, type LocationFix } from '../../domain';
+import { hasMovedEnough, MINUTE_MS, type Coordinates, type LocationFix } from '../../domain';
 import { createEmitter } from '../../services/createEmitter';
 import type { LocationPermission } from '../../services/permissions/PermissionService';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/types';
+
+/** The phone's cached fix can be from the morning's trip, at the other end of the city. */
+const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
 
 export interface LocationState {
   /** Null until the first check has finished. */
@@ -58,7 +61,14 @@ export function createLocationStore({
   const watchers = createEmitter(startWatching);
   let stopFixes: Unsubscribe | null = null;
 
+  function isStale(fix: LocationFix | null) {
+    return fix !== null && clock.now() - fix.timestamp > MAX_FIX_AGE_MS;
+  }
+
   function handleFix(fix: LocationFix) {
+    if (isStale(fix)) {
+      return;
+    }
     store.setState(({ stablePosition }) => ({
       lastFix: fix,
       stablePosition: !stablePosition || hasMovedEnough(stablePosition, fix) ? fix : stablePosition,
@@ -77,6 +87,9 @@ export function createLocationStore({
   }
 
   async function refreshAccess() {
+    if (isStale(store.getState().lastFix)) {
+      store.setState({ lastFix: null, stablePosition: null });
+    }
     const [permission, isEnabled] = await Promise.all([
       permissions.getLocationPermission(),
       location.isEnabled(),
