@@ -46,6 +46,7 @@ module.exports = [
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      'no-duplicate-imports': 'error',
       'no-void': ['error', { allowAsStatement: true }],
     },
   },

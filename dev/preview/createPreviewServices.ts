@@ -1,7 +1,7 @@
+import { createSponsorAdProvider } from '../../src/services/ads/createSponsorAdProvider';
 import type { Clock } from '../../src/services/clock/Clock';
 import type { DeviceService } from '../../src/services/device/DeviceService';
 import { subscribeToAppState } from '../../src/services/device/subscribeToAppState';
-import { createSponsorAdProvider } from '../../src/services/ads/createSponsorAdProvider';
 import { createHttpNetworkDataSource } from '../../src/services/networkData/createHttpNetworkDataSource';
 import type { Services } from '../../src/services/Services';
 import { createFakeAdProvider } from '../fakes/createFakeAdProvider';

@@ -1,6 +1,6 @@
+import { XMLParser } from 'fast-xml-parser';
 import assert from 'node:assert/strict';
 import { basename, dirname, extname } from 'node:path';
-import { XMLParser } from 'fast-xml-parser';
 import type { Checks } from './Checks';
 import {
   APPLICATION_ID,

@@ -1,7 +1,7 @@
+import { XMLValidator } from 'fast-xml-parser';
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { XMLValidator } from 'fast-xml-parser';
 
 export const APPLICATION_ID = 'app.manzil.metro';
 export const URL_SCHEME = 'manzil';

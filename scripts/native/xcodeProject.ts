@@ -1,6 +1,6 @@
+import { parse } from '@bacons/xcode/json';
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
-import { parse } from '@bacons/xcode/json';
 import { readText } from './projectFiles';
 
 /** The fields that the checks read. Each kind of object has only some of them. */

@@ -1,10 +1,8 @@
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Geometry } from 'geojson';
-import { TILE_SET } from '../../src/map/tileSet';
-import type { TileLayerName } from '../../src/map/tileSet';
-import { listTiles, listZooms } from './listTiles';
-import type { TileId } from './listTiles';
+import { TILE_SET, type TileLayerName } from '../../src/map/tileSet';
+import { listTiles, listZooms, type TileId } from './listTiles';
 
 export interface TileFeature {
   geometry: Geometry;

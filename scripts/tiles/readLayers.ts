@@ -1,10 +1,15 @@
+import type { FeatureCollection, Geometry } from 'geojson';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { FeatureCollection, Geometry } from 'geojson';
 import type { Coordinates } from '../../src/domain';
 import type { TileLayers } from './encodeTiles';
-import { selectAreas, selectLines, selectStreets } from './selectFeatures';
-import type { SourceFeature, SourceProperties } from './selectFeatures';
+import {
+  selectAreas,
+  selectLines,
+  selectStreets,
+  type SourceFeature,
+  type SourceProperties,
+} from './selectFeatures';
 
 /** Reads the GeoJSON files in `geoDirectory` and selects what each tile layer holds. */
 export function readLayers(geoDirectory: string, stations: readonly Coordinates[]): TileLayers {

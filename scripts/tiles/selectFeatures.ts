@@ -1,6 +1,5 @@
 import type { Feature, Geometry, Position } from 'geojson';
-import { getDistanceKm } from '../../src/domain';
-import type { Coordinates } from '../../src/domain';
+import { getDistanceKm, type Coordinates } from '../../src/domain';
 import { STREET_RADIUS_METERS, TILE_SET } from '../../src/map/tileSet';
 import type { TileFeature } from './encodeTiles';
 

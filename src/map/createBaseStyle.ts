@@ -6,8 +6,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import { interpolateByZoom } from './interpolateByZoom';
 import type { MapPalette } from './palette';
-import { STREET_RADIUS_METERS, TILE_SET } from './tileSet';
-import type { TileLayerName } from './tileSet';
+import { STREET_RADIUS_METERS, TILE_SET, type TileLayerName } from './tileSet';
 
 const SOURCE_ID = 'base';
 

@@ -1,6 +1,5 @@
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { CSSProperties } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
 import { toLngLat } from '../../../src/map/projection';
 import type { MapOverlay } from '../../../src/map/types';
 import type { MapViewProps } from '../../../src/services/map/MapViewProps';

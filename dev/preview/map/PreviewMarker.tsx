@@ -1,5 +1,4 @@
-import { Marker } from 'maplibre-gl';
-import type { Map as MapLibreMap } from 'maplibre-gl';
+import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
 import { useLayoutEffect, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapMarker } from '../../../src/map/types';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StatusLabel } from '../StatusLabel';
 import type { BuildStatus } from '../../domain';
 import type { Tone } from '../../theme';
+import { StatusLabel } from '../StatusLabel';
 
 const STATUS_TONES: Record<BuildStatus, Tone> = {
   open: 'accent',

@@ -1,26 +1,31 @@
-import { useEffect, useMemo } from 'react';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { AccessibilityActionEvent, StyleProp, ViewStyle } from 'react-native';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useServices } from '../../context/AppContext';
 import type { Coordinates } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useSetting } from '../../hooks/useSetting';
-import { ZOOM } from '../../map/camera';
-import type { MapFocus } from '../../map/camera';
+import { ZOOM, type MapFocus } from '../../map/camera';
 import type { MapContent } from '../../map/content/types';
 import { createBaseStyle } from '../../map/createBaseStyle';
-import { findPressedFeature } from '../../map/findPressedFeature';
-import type { PressableFeature } from '../../map/findPressedFeature';
-import { layoutLabels } from '../../map/labels/layoutLabels';
-import type { PlacedLabel } from '../../map/labels/layoutLabels';
+import { findPressedFeature, type PressableFeature } from '../../map/findPressedFeature';
+import { layoutLabels, type PlacedLabel } from '../../map/labels/layoutLabels';
 import { getSquare } from '../../map/labels/placements';
 import { createDotOverlay, createPathOverlay } from '../../map/overlays';
 import { createProjection, toWorldPoint } from '../../map/projection';
 import type { MapInsets, MapMarker, MapScene, ScreenPoint } from '../../map/types';
 import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
-import { ATTRIBUTION_HEIGHT, getControlRects, MapControls } from './MapControls';
-import type { RecenterAction } from './MapControls';
+import {
+  ATTRIBUTION_HEIGHT,
+  getControlRects,
+  MapControls,
+  type RecenterAction,
+} from './MapControls';
 import { MapLabel } from './MapLabel';
 import { useMapPalette } from './useMapPalette';
 import { useViewport } from './useViewport';

@@ -1,5 +1,4 @@
-import { MAP_PALETTES } from '../../map/palette';
-import type { MapPalette } from '../../map/palette';
+import { MAP_PALETTES, type MapPalette } from '../../map/palette';
 import { useTheme } from '../../theme';
 
 export function useMapPalette(): MapPalette {

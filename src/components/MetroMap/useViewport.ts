@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { fitCamera } from '../../map/camera';
-import type { MapFocus } from '../../map/camera';
+import { fitCamera, type MapFocus } from '../../map/camera';
 import type { CameraTransition, MapCamera, MapInsets, ScreenSize } from '../../map/types';
 import { durationsMs } from '../../theme';
 

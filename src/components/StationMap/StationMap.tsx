@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { createStationContent } from '../../map/content/createStationContent';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { TimelineRow, type TrackSegment } from '../Timeline';
 import { useNames } from '../../hooks/useNames';
 import { joinLabel } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
+import { TimelineRow, type TrackSegment } from '../Timeline';
 
 interface StationStopRowProps {
   stationId: string;

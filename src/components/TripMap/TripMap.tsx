@@ -3,22 +3,19 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { getLine } from '../../domain';
-import type { Coordinates, Leg } from '../../domain';
+import { getLine, type Coordinates, type Leg } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
-import { ZOOM } from '../../map/camera';
-import type { MapFocus } from '../../map/camera';
+import { ZOOM, type MapFocus } from '../../map/camera';
 import {
   createTripFeatures,
   createTripPaths,
   toRouteLegs,
+  type RouteLeg,
 } from '../../map/content/createTripContent';
-import type { RouteLeg } from '../../map/content/createTripContent';
 import type { MapInsets } from '../../map/types';
 import { spacing } from '../../theme';
-import { MetroMap } from '../MetroMap';
-import type { RecenterAction } from '../MetroMap';
+import { MetroMap, type RecenterAction } from '../MetroMap';
 import { TRAIN_MARKER_RADIUS, TrainMarker } from './TrainMarker';
 
 /** Just under the second between two positions, so that each transition ends. */

@@ -1,11 +1,11 @@
 import type { LocationFix } from '../geo';
 import type { Network } from '../network';
+import type { LegStop } from '../routing';
 import { MINUTE_MS, SECOND_MS } from '../timetable';
 import { moveProgress } from './moveProgress';
 import { delayTrain, matchTrain, takeNextTrain } from './retiming';
 import { snapToPath } from './ridePath';
 import { getExpectedPosition, getJourneyKm, getScheduledRange } from './schedule';
-import type { LegStop } from '../routing';
 import type { Progress, Ride, RoutePosition, UnconfirmedFixes } from './types';
 
 const MAX_ACCURACY_METERS = 100;

@@ -1,7 +1,7 @@
-import { MINUTE_MS } from '../timetable';
 import type { Network } from '../network';
-import { fitDelay, getExpectedArrivalAt, type TimeRange } from './schedule';
 import { type LegStop, type RideLeg, timeJourney } from '../routing';
+import { MINUTE_MS } from '../timetable';
+import { fitDelay, getExpectedArrivalAt, type TimeRange } from './schedule';
 import type { Ride } from './types';
 
 /** How early a train may run and still be recognised. */

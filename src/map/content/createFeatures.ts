@@ -1,5 +1,13 @@
-import { getLinePath, getLineStations, getStationLines } from '../../domain';
-import type { Coordinates, Line, Network, OpenStation, Place } from '../../domain';
+import {
+  getLinePath,
+  getLineStations,
+  getStationLines,
+  type Coordinates,
+  type Line,
+  type Network,
+  type OpenStation,
+  type Place,
+} from '../../domain';
 import { toWorldPoint } from '../projection';
 import type { FeatureNames, MapPath, PlaceFeature, StationFeature } from './types';
 

@@ -1,5 +1,4 @@
-import { getLineStations } from '../../domain';
-import type { Network } from '../../domain';
+import { getLineStations, type Network } from '../../domain';
 import {
   createLinePaths,
   createPlaceFeature,

@@ -1,7 +1,5 @@
-import { getNearbyPlaces } from '../../domain';
-import type { Coordinates, Network } from '../../domain';
-import { ZOOM } from '../camera';
-import type { MapFocus } from '../camera';
+import { getNearbyPlaces, type Coordinates, type Network } from '../../domain';
+import { ZOOM, type MapFocus } from '../camera';
 import { createPlaceFeature } from './createFeatures';
 import {
   createNetworkPaths,

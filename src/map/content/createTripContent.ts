@@ -1,5 +1,11 @@
-import { getLine, getLinePath, getStation, isOpenStation } from '../../domain';
-import type { Leg, Network } from '../../domain';
+import {
+  getLine,
+  getLinePath,
+  getStation,
+  isOpenStation,
+  type Leg,
+  type Network,
+} from '../../domain';
 import {
   createLinePaths,
   createStationFeature,

@@ -1,8 +1,7 @@
 import type { MapPath } from '../content/types';
 import { createProjection, getWorldScale } from '../projection';
 import type { ScreenPoint, ScreenSize, Viewport } from '../types';
-import { CELL_SIZE, createOccupancyGrid } from './createOccupancyGrid';
-import type { OccupancyGrid } from './createOccupancyGrid';
+import { CELL_SIZE, createOccupancyGrid, type OccupancyGrid } from './createOccupancyGrid';
 
 function isOutside(start: ScreenPoint, end: ScreenPoint, { width, height }: ScreenSize): boolean {
   return (

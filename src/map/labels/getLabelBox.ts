@@ -2,8 +2,7 @@ import { getStationName } from '../../i18n/names';
 import type { Settings } from '../../stores/settings/createSettingsStore';
 import type { FeatureNames, MapFeature } from '../content/types';
 import type { ScreenSize } from '../types';
-import { measureName } from './measureName';
-import type { MeasuredName } from './measureName';
+import { measureName, type MeasuredName } from './measureName';
 
 export type LabelSettings = Pick<Settings, 'mapLabels' | 'stationScript'>;
 

@@ -1,7 +1,6 @@
 import type { MapFeature } from '../content/types';
 import { CELL_SIZE } from './createOccupancyGrid';
-import { CENTER_PLACEMENT, SIDE_PLACEMENTS } from './placements';
-import type { Placement } from './placements';
+import { CENTER_PLACEMENT, SIDE_PLACEMENTS, type Placement } from './placements';
 
 export interface LabelRule {
   placements: readonly Placement[];

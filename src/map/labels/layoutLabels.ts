@@ -3,14 +3,17 @@ import { getDotRadius } from '../dots';
 import { createProjection } from '../projection';
 import type { MapInsets, ScreenPoint, ScreenRect, Viewport } from '../types';
 import { createLineGrid } from './createLineGrid';
-import { createOccupancyGrid } from './createOccupancyGrid';
-import type { OccupancyGrid } from './createOccupancyGrid';
-import { getLabelBox } from './getLabelBox';
-import type { LabelBox, LabelSettings } from './getLabelBox';
-import { getLabelRule } from './labelRules';
-import type { LabelRule } from './labelRules';
-import { getLabelRect, getOffset, getShiftIntoBounds, getSquare, inflateRect } from './placements';
-import type { Placement } from './placements';
+import { createOccupancyGrid, type OccupancyGrid } from './createOccupancyGrid';
+import { getLabelBox, type LabelBox, type LabelSettings } from './getLabelBox';
+import { getLabelRule, type LabelRule } from './labelRules';
+import {
+  getLabelRect,
+  getOffset,
+  getShiftIntoBounds,
+  getSquare,
+  inflateRect,
+  type Placement,
+} from './placements';
 
 /** Each label is a native view that the map moves on every frame. */
 const MAX_LABEL_COUNT = 40;

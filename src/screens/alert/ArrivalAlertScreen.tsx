@@ -10,7 +10,7 @@ import {
   Text,
   Toast,
 } from '../../components';
-import type { PlannedJourney } from '../../domain';
+import { getTimeRefusal, type PlannedJourney } from '../../domain';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -18,7 +18,6 @@ import { getJourneyParams } from '../tracking/findJourney';
 import { JourneyResolver } from '../tracking/JourneyResolver';
 import { AlertRouteCard } from './AlertRouteCard';
 import { AlertSetupSheet } from './AlertSetupSheet';
-import { getTimeRefusal } from './getTimeRefusal';
 import { RequirementCard } from './RequirementCard';
 import { TimeRefusalCallout } from './TimeRefusalCallout';
 import { useAlertSetup } from './useAlertSetup';

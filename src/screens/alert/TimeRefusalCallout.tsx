@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components';
+import type { TimeRefusal } from '../../domain';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { formatDay, formatTime } from '../../i18n';
-import type { TimeRefusal } from './getTimeRefusal';
 
 export function TimeRefusalCallout({ refusal }: { refusal: TimeRefusal }) {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import {
   type LeadStations,
   type PlannedJourney,
 } from '../../domain';
-import type { Stores } from '../../stores/createStores';
 import type { AlertController } from '../../stores/alert/types';
+import type { Stores } from '../../stores/createStores';
 import { getJourneyParams } from '../tracking/findJourney';
 import { useAlertStatus } from '../tracking/useAlertStatus';
 

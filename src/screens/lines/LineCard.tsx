@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, LineBadge, ListRowContent, ScalingPressable, Text } from '../../components';
 import type { Line } from '../../domain';
+import { useAreaNames } from '../../hooks/useAreaNames';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDistance, joinCaption, joinLabel } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { getLineStops } from './getLineStops';
 import { LineStrip } from './LineStrip';
-import { useAreaNames } from '../../hooks/useAreaNames';
 
 const MAIN_AREA_COUNT = 4;
 

@@ -19,6 +19,7 @@ import {
   type Direction,
   type Line,
 } from '../../domain';
+import { useAreaNames } from '../../hooks/useAreaNames';
 import { useNames } from '../../hooks/useNames';
 import { useNearestStation } from '../../hooks/useNearestStation';
 import { useNetwork } from '../../hooks/useNetwork';
@@ -27,7 +28,6 @@ import { formatDistance, formatTime, joinCaption } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { getLineStops } from './getLineStops';
 import { LineStopRow } from './LineStopRow';
-import { useAreaNames } from '../../hooks/useAreaNames';
 
 export function LineDetail({ line }: { line: Line }) {
   const { t } = useTranslation();

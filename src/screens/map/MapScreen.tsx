@@ -8,8 +8,7 @@ import { MapOptionsSheet } from './MapOptionsSheet';
 import { MapToolbar } from './MapToolbar';
 import { RIDER_MARKER_RADIUS, RiderMarker } from './RiderMarker';
 import { StationSheet } from './StationSheet';
-import { useMapScreen } from './useMapScreen';
-import type { MapScreenProps } from './useMapScreen';
+import { useMapScreen, type MapScreenProps } from './useMapScreen';
 
 /** With less of the map left above the station sheet, the toolbar and the button make way. */
 const MIN_MAP_HEIGHT = 110;

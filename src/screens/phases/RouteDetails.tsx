@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { BuildStatusLabel, Callout, StationStopRow, Text } from '../../components';
 import { getStation, type PhaseRoute } from '../../domain';
+import { useAreaNames } from '../../hooks/useAreaNames';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDate } from '../../i18n';
 import { fadeIn, spacing } from '../../theme';
-import { useAreaNames } from '../../hooks/useAreaNames';
 
 interface RouteDetailsProps {
   route: PhaseRoute;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { PhaseRoute } from '../../domain';
-import { formatDistance, joinCaption } from '../../i18n';
 import { useAreaNames } from '../../hooks/useAreaNames';
+import { formatDistance, joinCaption } from '../../i18n';
 
 /** Returns a route's termini, and a caption of its published length and station count. */
 export function useRouteText({ fromName, toName, lengthKm, stationCount }: PhaseRoute) {

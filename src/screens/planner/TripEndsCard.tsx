@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Callout, Card, Divider, Icon, IconButton, Text } from '../../components';
-import { findUnplannedReason } from './findUnplannedReason';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { joinLabel } from '../../i18n';
 import type { PlannerParams } from '../../navigation/types';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { findUnplannedReason } from './findUnplannedReason';
 
 type TripEnd = 'origin' | 'destination';
 

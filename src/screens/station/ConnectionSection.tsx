@@ -10,11 +10,11 @@ import {
   type Line,
   type Station,
 } from '../../domain';
+import { useAreaNames } from '../../hooks/useAreaNames';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatDistance, joinCaption, joinLabel } from '../../i18n';
 import { useTheme } from '../../theme';
-import { useAreaNames } from '../../hooks/useAreaNames';
 
 /** The station's lines, its walks to other stations, and its railway station. */
 export function ConnectionSection({ station }: { station: Station }) {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TripMap } from '../../components/TripMap';
+import { TripMap } from '../../components';
 import { isOpenStation, type Network, type Progress } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import type { MapInsets } from '../../map/types';

@@ -1,8 +1,15 @@
-import { Camera, GeoJSONSource, Layer, Map, Marker } from '@maplibre/maplibre-react-native';
-import type { CameraRef, LayerProps, ViewStateChangeEvent } from '@maplibre/maplibre-react-native';
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map,
+  Marker,
+  type CameraRef,
+  type LayerProps,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
 import { memo, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { LayoutChangeEvent, NativeSyntheticEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type NativeSyntheticEvent } from 'react-native';
 import { CITY_BOUNDS, ZOOM } from '../../map/camera';
 import { toLngLat } from '../../map/projection';
 import type { MapCamera, MapMarker, MapOverlay } from '../../map/types';

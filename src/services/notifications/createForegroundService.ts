@@ -1,7 +1,7 @@
 import notifee from '@notifee/react-native';
 import { AppState, Platform } from 'react-native';
-import type { OngoingNotification } from './NotificationService';
 import { buildOngoingContent } from './notifeeContent';
+import type { OngoingNotification } from './NotificationService';
 
 /** Controls Android's location foreground service, which lasts as long as its task's promise. */
 export function createForegroundService() {

@@ -10,12 +10,6 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 import { createEmitter } from '../createEmitter';
 import { createForegroundService } from './createForegroundService';
-import type {
-  NotificationHandlers,
-  NotificationPermission,
-  NotificationService,
-  NotificationSettings,
-} from './NotificationService';
 import {
   ALERT_CHANNEL_ID,
   buildAlertContent,
@@ -23,6 +17,12 @@ import {
   CANCEL_ACTION_ID,
   ONGOING_NOTIFICATION_ID,
 } from './notifeeContent';
+import type {
+  NotificationHandlers,
+  NotificationPermission,
+  NotificationService,
+  NotificationSettings,
+} from './NotificationService';
 
 /** Android 13, the first version with a dialog for the notification permission. */
 const PERMISSION_DIALOG_API_LEVEL = 33;

@@ -1,13 +1,11 @@
 import {
-  ALERT_LIFETIME_MS,
   type AlertEvent,
   createProgress,
-  getExpectedArrivalAt,
   getRideLegs,
+  getTimeRefusal,
   isAlertActive,
   type Journey,
   type LeadStations,
-  type Progress,
   startAlert,
 } from '../../domain';
 import { createUuid } from '../createUuid';
@@ -16,14 +14,6 @@ import { createAlertRunner } from './createAlertRunner';
 import { buildTestNotification } from './notificationContent';
 import { requestNotifications, requestRequirement } from './requirements';
 import type { AlertController, AlertDependencies, AlertOptions, StartAlertResult } from './types';
-
-function getTimeRefusal({ rides }: Progress, now: number): StartAlertResult | null {
-  const arriveAt = getExpectedArrivalAt(rides[rides.length - 1]);
-  if (arriveAt <= now) {
-    return 'journeyEnded';
-  }
-  return arriveAt > now + ALERT_LIFETIME_MS ? 'journeyTooFarAhead' : null;
-}
 
 /** Creates the one owner of the arrival alert. It needs no screen, and handles one event at a time. */
 export function createAlertController(dependencies: AlertDependencies): AlertController {
@@ -84,7 +74,8 @@ export function createAlertController(dependencies: AlertDependencies): AlertCon
     const { network } = networkStore.getState();
     const progress = options.progress ?? createProgress(network, journey, clock.now());
     const getRefusal = () =>
-      getTimeRefusal(progress, clock.now()) ?? (hasAlertToKeep(options) ? 'alertActive' : null);
+      getTimeRefusal(progress, clock.now())?.reason ??
+      (hasAlertToKeep(options) ? 'alertActive' : null);
     const refusal = await enqueue(async () => getRefusal());
     if (refusal) {
       return refusal;

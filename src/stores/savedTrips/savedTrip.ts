@@ -1,5 +1,5 @@
-import * as z from 'zod/mini';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
+import * as z from 'zod/mini';
 
 export const MAX_LABEL_LENGTH = 40;
 

@@ -1,4 +1,6 @@
-import { ALERT_LIFETIME_MS, getExpectedArrivalAt, MINUTE_MS, type Progress } from '../../domain';
+import { MINUTE_MS } from '../timetable';
+import { getExpectedArrivalAt, type Progress } from '../tracking';
+import { ALERT_LIFETIME_MS } from './alert';
 
 export type TimeRefusal =
   | { reason: 'journeyEnded'; arriveAt: number }
