@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLine, type Departure } from '../../domain';
@@ -20,11 +21,9 @@ interface DepartureRowProps {
 }
 
 /** One train and its countdown. It re-renders only when a number that it shows changes. */
-export const DepartureRow = memo(function DepartureRowContent({
-  departure,
-  lineTerminusId,
-  laterDepartures,
-}: DepartureRowProps) {
+export const DepartureRow = memo(DepartureRowContent, isEqual);
+
+function DepartureRowContent({ departure, lineTerminusId, laterDepartures }: DepartureRowProps) {
   const { t } = useTranslation();
   const network = useNetwork();
   const { getStationName, getLineName } = useNames();
@@ -75,4 +74,4 @@ export const DepartureRow = memo(function DepartureRowContent({
       }
     />
   );
-});
+}

@@ -1,4 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   CLUSTER_SIZE,
@@ -12,9 +14,14 @@ import { radii } from '../../theme';
 import { Text } from '../Text';
 import { useMapPalette } from './useMapPalette';
 
+type MapLabelProps = Pick<PlacedLabel, 'feature' | 'box' | 'placement'>;
+
 const ALIGNMENTS = { [-1]: 'flex-end', 0: 'center', 1: 'flex-start' } as const;
 
-export function MapLabel({ feature, box, placement }: PlacedLabel) {
+/** Each location fix lays the labels out again, so a label compares its props by content. */
+export const MapLabel = memo(MapLabelContent, isEqual);
+
+function MapLabelContent({ feature, box, placement }: MapLabelProps) {
   const palette = useMapPalette();
   if (feature.kind === 'busCluster') {
     return <ClusterBadge stopCount={feature.stopCount} />;

@@ -57,10 +57,10 @@ interface MetroMapProps extends MapContent {
   style?: StyleProp<ViewStyle>;
 }
 
-function toLabelMarker(label: PlacedLabel): MapMarker {
-  const { feature, placement, offset } = label;
+function toLabelMarker({ feature, box, placement, offset }: PlacedLabel): MapMarker {
   const { id, position } = feature;
-  return { id, position, anchor: placement.anchor, offset, content: <MapLabel {...label} /> };
+  const content = <MapLabel feature={feature} box={box} placement={placement} />;
+  return { id, position, anchor: placement.anchor, offset, content };
 }
 
 /** The base of every map. Memoize `paths` and `features`: a new array rebuilds its source. */

@@ -1,4 +1,4 @@
-export { ALERT_LIFETIME_MS, isAlertActive, reduceAlert, startAlert } from './alert';
+export { isAlertActive, reduceAlert, startAlert } from './alert';
 export { getTimeRefusal, type TimeRefusal } from './timeRefusal';
 export { type AlertTrigger, getAlertTriggers } from './triggers';
 export type * from './types';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AdSlot,
@@ -19,14 +20,31 @@ import { SavedTripSection } from './SavedTripSection';
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const nearest = useNearestStation();
-  const { station, distanceKm, location } = nearest;
-  const { weekday, time } = useTimedValue(now => ({
-    weekday: getLocalTime(now).weekday,
-    time: formatTime(now),
-  }));
-  const weekdayTime = t('home.weekdayTime', { weekday: formatWeekday(t, weekday, 'short'), time });
+  return (
+    <HomeLayout>
+      <Button
+        icon="magnify"
+        label={t('common.planTrip')}
+        onPress={() => navigation.navigate('Planner')}
+      />
+      <ServiceNotices />
+      <ExpiredTimetableNotice />
+      <StationCard />
+      <SavedTripSection />
+    </HomeLayout>
+  );
+}
 
+/** Holds the header's clock, so that a new minute does not re-render `children`. */
+function HomeLayout({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const weekdayTime = useTimedValue(now =>
+    t('home.weekdayTime', {
+      weekday: formatWeekday(t, getLocalTime(now).weekday, 'short'),
+      time: formatTime(now),
+    }),
+  );
   return (
     <Screen
       title={t('common.appName')}
@@ -40,23 +58,21 @@ export function HomeScreen() {
         />
       }
       ad={<AdSlot />}>
-      <Button
-        icon="magnify"
-        label={t('common.planTrip')}
-        onPress={() => navigation.navigate('Planner')}
-      />
-      <ServiceNotices />
-      <ExpiredTimetableNotice />
-      {station && distanceKm !== null ? (
-        <NearestStationCard
-          stationId={station.id}
-          distanceKm={distanceKm}
-          isApproximate={location.isApproximate}
-        />
-      ) : (
-        <ChosenStationCard nearest={nearest} />
-      )}
-      <SavedTripSection />
+      {children}
     </Screen>
+  );
+}
+
+function StationCard() {
+  const nearest = useNearestStation();
+  const { station, distanceKm, location } = nearest;
+  return station && distanceKm !== null ? (
+    <NearestStationCard
+      stationId={station.id}
+      distanceKm={distanceKm}
+      isApproximate={location.isApproximate}
+    />
+  ) : (
+    <ChosenStationCard nearest={nearest} />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,8 @@ export function MapScreen(props: MapScreenProps) {
   const [screenHeight, setScreenHeight] = useState(Infinity);
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { station, riderPosition, dialog } = map;
+  const { station, riderPosition, dialog, setDialog } = map;
+  const handleOpenOptions = useCallback(() => setDialog('options'), [setDialog]);
   const bottomInset = insets.bottom + (station ? sheetHeight : 0);
   const hasControls = !station || screenHeight - toolbarHeight - bottomInset >= MIN_MAP_HEIGHT;
 
@@ -36,7 +37,7 @@ export function MapScreen(props: MapScreenProps) {
     : ({ icon: 'crosshairs-gps', label: t('map.showLocation') } as const);
 
   function handleDialogClose() {
-    map.setDialog(null);
+    setDialog(null);
   }
 
   return (
@@ -58,10 +59,7 @@ export function MapScreen(props: MapScreenProps) {
           style={styles.fill}
         />
         {hasControls && (
-          <MapToolbar
-            onOpenOptions={() => map.setDialog('options')}
-            onHeightChange={setToolbarHeight}
-          />
+          <MapToolbar onOpenOptions={handleOpenOptions} onHeightChange={setToolbarHeight} />
         )}
         {station && (
           <StationSheet

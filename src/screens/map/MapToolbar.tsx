@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +20,9 @@ interface MapToolbarProps {
 }
 
 /** The search pill and the layer chips, floating over the top of the map. */
-export function MapToolbar({ onOpenOptions, onHeightChange }: MapToolbarProps) {
+export const MapToolbar = memo(MapToolbarContent);
+
+function MapToolbarContent({ onOpenOptions, onHeightChange }: MapToolbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

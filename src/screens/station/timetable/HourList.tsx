@@ -42,7 +42,7 @@ export function HourList({ departures, isToday, controls }: HourListProps) {
           initialScrollIndex={!isLargeText && nextHourIndex > 0 ? nextHourIndex : undefined}
           renderItem={({ item, index }) => (
             <CardSegment isFirst={index === 0} isLast={index === hours.length - 1}>
-              <HourRow {...item} nextTripId={nextTripId} />
+              <HourRow {...item} nextTripId={index === nextHourIndex ? nextTripId : undefined} />
             </CardSegment>
           )}
           contentContainerStyle={{ paddingBottom }}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components';
@@ -18,7 +19,9 @@ interface HourRowProps extends TimetableHour {
 }
 
 /** An hour and the minutes of its trains. A screen reader reads it as one list of clock times. */
-export function HourRow({ hour, departures, footnotes, nextTripId }: HourRowProps) {
+export const HourRow = memo(HourRowContent);
+
+function HourRowContent({ hour, departures, footnotes, nextTripId }: HourRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { getStationName } = useNames();
