@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Linking, Pressable, View } from 'react-native';
 import type { ScreenRect, ScreenSize } from '../../map/types';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
@@ -56,26 +57,32 @@ function openLink(url: string) {
   Linking.openURL(url).catch(() => {});
 }
 
-/** The attribution and the recentre button, above whatever covers the bottom of the map. */
-export function MapControls({ bottomInset, recenterAction }: MapControlsProps) {
+const Attribution = memo(function AttributionContent({ bottomInset }: { bottomInset: number }) {
   const palette = useMapPalette();
   const styles = useStyles();
   return (
+    <View style={[styles.attribution, { bottom: bottomInset + 2, backgroundColor: palette.land }]}>
+      {CREDITS.map(({ text, url }) => (
+        <Pressable
+          key={url}
+          role="link"
+          hitSlop={ATTRIBUTION_HIT_SLOP}
+          onPress={() => openLink(url)}>
+          <Text variant="caption" color="textSecondary" isScalable={false} style={styles.credit}>
+            {text}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+});
+
+/** The attribution and the recentre button, above whatever covers the bottom of the map. */
+export function MapControls({ bottomInset, recenterAction }: MapControlsProps) {
+  const styles = useStyles();
+  return (
     <>
-      <View
-        style={[styles.attribution, { bottom: bottomInset + 2, backgroundColor: palette.land }]}>
-        {CREDITS.map(({ text, url }) => (
-          <Pressable
-            key={url}
-            role="link"
-            hitSlop={ATTRIBUTION_HIT_SLOP}
-            onPress={() => openLink(url)}>
-            <Text variant="caption" color="textSecondary" isScalable={false} style={styles.credit}>
-              {text}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
+      <Attribution bottomInset={bottomInset} />
       {recenterAction && (
         <View style={[styles.button, { bottom: bottomInset + spacing.gutter }]}>
           <IconButton variant="floating" {...recenterAction} />
