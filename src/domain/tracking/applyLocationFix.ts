@@ -2,6 +2,7 @@ import type { LocationFix } from '../geo';
 import type { Network } from '../network';
 import type { LegStop } from '../routing';
 import { MINUTE_MS, SECOND_MS } from '../timetable';
+import { isFresh } from './isFresh';
 import { moveProgress } from './moveProgress';
 import { delayTrain, matchTrain, takeNextTrain } from './retiming';
 import { snapToPath } from './ridePath';
@@ -41,14 +42,28 @@ export function applyLocationFix(
   if (!isConfirmed(progress, fixes)) {
     return { ...progress, unconfirmedFixes: fixes };
   }
-  const isBehind = journeyKm < getJourneyKm(progress.rides, progress.position);
-  const heldPosition = isBehind ? progress.position : position;
-  const ride = retimeRide(network, progress, heldPosition, fix.timestamp);
+  const knownProgress = isLeftOnPlatform(progress, position, now)
+    ? { ...progress, position, lastVehiclePosition: null }
+    : progress;
+  const isBehind = journeyKm < getJourneyKm(knownProgress.rides, knownProgress.position);
+  const heldPosition = isBehind ? knownProgress.position : position;
+  const ride = retimeRide(network, knownProgress, heldPosition, fix.timestamp);
   return {
-    ...moveProgress(network, progress, ride, heldPosition, fix.timestamp),
+    ...moveProgress(network, knownProgress, ride, heldPosition, fix.timestamp),
     lastFixAt: fix.timestamp,
     unconfirmedFixes: null,
   };
+}
+
+/** True when the feed alone moved the progress along with a train that the rider did not board. */
+function isLeftOnPlatform(progress: Progress, position: RoutePosition, now: number): boolean {
+  return (
+    position.rideIndex === progress.position.rideIndex &&
+    position.distanceKm === 0 &&
+    progress.position.distanceKm > 0 &&
+    progress.lastVehiclePosition !== null &&
+    !isFresh(progress.lastFixAt, now)
+  );
 }
 
 function isUsableFix(progress: Progress, fix: LocationFix, now: number): boolean {

@@ -31,7 +31,9 @@ export function applyVehiclePosition(
     return progress;
   }
   const position = { rideIndex, distanceKm: location.distanceKm };
-  const delayMs = fitDelay(ride.delayMs, location.scheduledRange, vehicle.timestamp);
+  const fittedDelayMs = fitDelay(ride.delayMs, location.scheduledRange, vehicle.timestamp);
+  // A train can stand at its terminus long before it leaves, and does not leave early.
+  const delayMs = location.distanceKm === 0 ? Math.max(0, fittedDelayMs) : fittedDelayMs;
   if (isFresh(progress.lastFixAt, now) && contradictsPhone(progress, position, delayMs)) {
     return progress;
   }

@@ -284,6 +284,25 @@ describe('by the vehicle feed', () => {
     });
   });
 
+  it('keeps the departure time of a train that waits at its terminus', () => {
+    const earlyProgress = createProgress(network, journey, parseClockTime('08:30'));
+
+    const { nextStop } = getView(applyVehicle(earlyProgress, 'MYP', '08:30'), '08:30');
+
+    expect(nextStop).toEqual({ stationId: 'KUK', expectedAt: parseClockTime('09:02:04') });
+  });
+
+  it('returns to the next train when the first fixes show the rider on the platform', () => {
+    const progress = applyVehicle(initialProgress, 'BLR', '09:04:07');
+
+    const view = getView(
+      applyFixes(progress, getStationFixes('KUK', '09:04:10', '09:04:30')),
+      '09:04:30',
+    );
+
+    expect(view.nextStop).toEqual({ stationId: 'KUK', expectedAt: parseClockTime('09:06:28') });
+  });
+
   it('ends the ride when the train is past its last stop', () => {
     expect(getView(applyVehicle(initialProgress, 'PUN', '09:17'), '09:17').phase).toBe('changing');
   });

@@ -60,7 +60,7 @@ export interface Progress {
   journey: Journey;
   rides: Ride[];
   stations: StationNames[];
-  /** The furthest observed position, or the origin. It never decreases. */
+  /** The furthest observed position. It decreases only when the rider has missed the feed's train. */
   position: RoutePosition;
   /** When the rider was at `position`. */
   positionAt: number;
