@@ -2,7 +2,13 @@
  * Replaces the native side of Notifee, so that its real JavaScript and validators run. Import this
  * file before Notifee.
  */
-import { AppRegistry, DeviceEventEmitter, type TaskProvider, NativeModules } from 'react-native';
+import {
+  AppRegistry,
+  DeviceEventEmitter,
+  NativeModules,
+  Platform,
+  type TaskProvider,
+} from 'react-native';
 
 const scheduledIds = new Set<string>();
 
@@ -17,7 +23,12 @@ export const notifeeNativeModule = {
   requestPermission: jest.fn(getGrantedSettings),
   openNotificationSettings: jest.fn(async () => {}),
   openAlarmPermissionSettings: jest.fn(async () => {}),
-  displayNotification: jest.fn(async (_notification: object) => {}),
+  displayNotification: jest.fn(async ({ id }: { id: string }) => {
+    // UNUserNotificationCenter replaces a pending request that has the same identifier.
+    if (Platform.OS === 'ios') {
+      scheduledIds.delete(id);
+    }
+  }),
   createTriggerNotification: jest.fn(async ({ id }: { id: string }, _trigger: object) => {
     scheduledIds.add(id);
   }),

@@ -1,4 +1,6 @@
 import { act } from '@testing-library/react-native';
+import { bundledDocument } from '../src/data/bundledNetwork';
+import { removeStation } from './fixtures/networkEdits';
 import { getScheduledFix, parseClockTime, planJourney } from './fixtures/ride';
 import { flushPromises } from './renderApp';
 
@@ -23,6 +25,14 @@ export async function rideUntil({ clock, location }, clockTime) {
     });
     await flushPromises();
   }
+}
+
+/** Applies a data update that no longer has the station. */
+export async function removeStationByUpdate({ services, stores }, stationId) {
+  const document = removeStation(bundledDocument, stationId);
+  services.networkData.setDocument({ ...document, dataVersion: '2027-01-01.001' });
+  await act(stores.network.checkForUpdate);
+  await flushPromises();
 }
 
 export async function startJourneyAlert(stores, journey = JOURNEY) {

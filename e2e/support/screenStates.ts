@@ -88,6 +88,14 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     scenario: { ...atTime('09:07'), vehicleFeed: 'silent', location: 'denied' },
     prepare: (app, t) => app.press(t('ride.tracking.onThisTrain')),
   },
+  'tracking-confirm-station': {
+    path: `${TRIP}/live?${PINNED_JOURNEY}`,
+    scenario: { ...atTime('09:04'), vehicleFeed: 'silent', location: 'denied' },
+    async prepare(app, t) {
+      await app.press(t('ride.tracking.onThisTrain'));
+      await app.press(/^(HITEC City|హైటెక్ సిటీ)$/);
+    },
+  },
   map: { path: '/map' },
   'map-station': { path: '/map?stationId=KHA', scenario: { mapLabels: 'both' } },
   'map-options': { path: '/map', prepare: (app, t) => app.press(t('map.options')) },

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { bundledDocument } from '../data/bundledNetwork';
 import { getLineName, getPlaceName, getStationName } from '../i18n';
 import { useNetwork } from './useNetwork';
 import { useSetting } from './useSetting';
@@ -12,7 +13,10 @@ export function useNames() {
   return useMemo(
     () => ({
       getStationName(stationId: string): string {
-        const station = network.stationsById.get(stationId);
+        // A journey under way can still name a station that an update has removed.
+        const station =
+          network.stationsById.get(stationId) ??
+          bundledDocument.stations.find(({ id }) => id === stationId);
         return station ? getStationName(station, script) : stationId;
       },
       getLineName(lineId: string): string {

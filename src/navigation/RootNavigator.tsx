@@ -20,13 +20,16 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 the back swipe covers the whole screen by default, where it would take a map's pan.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function renderScreenLayout({ children }: { children: ReactNode }) {
   return <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>;
 }
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Planner" component={PlannerScreen} />
       <Stack.Screen name="StationSearch" component={StationSearchScreen} />

@@ -47,9 +47,13 @@ export function Screen({
   const isHeaderScrolling = isScrollable && isLargeText;
   const hasBottomBar = hasAd || Boolean(footer);
 
+  // A collapsable view would reparent its native children, maps included, when it becomes hidden.
   return (
     <View style={styles.screen}>
-      <View aria-hidden={Boolean(sheet)} style={[styles.fill, { paddingTop: insets.top }]}>
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(sheet)}
+        style={[styles.fill, { paddingTop: insets.top }]}>
         {!isHeaderScrolling && header}
         <View style={styles.fill}>
           {isScrollable ? (

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useBackGestureLock } from '../../hooks/useBackGestureLock';
 import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -29,6 +30,7 @@ export function Sheet({ title, onClose, isDismissibleByGesture = true, children 
 
   useAnnouncement(title);
   useBackButton(onClose);
+  useBackGestureLock();
 
   function renderBackdrop(props: BottomSheetBackdropProps) {
     return (

@@ -17,6 +17,9 @@ export const SHEET_PROPS = {
   accessible: false,
   accessibilityRole: null,
   accessibilityLabel: null,
+  // Without these, the sheet's pan takes the sideways drag of a ChipRow on Android.
+  activeOffsetY: [-8, 8],
+  failOffsetX: [-8, 8],
   backgroundComponent: SheetBackground,
   handleComponent: SheetHandle,
 } satisfies Partial<BottomSheetProps>;

@@ -29,6 +29,8 @@ export const rideMessages = defineMessages({
       onThisTrain: 'I’m on this train',
       setAlert: 'Set alert',
       allStops: 'All stops',
+      mapUnavailable:
+        'The timetable changed during this trip, so the map can’t show it. Your stops and your alert aren’t affected.',
       passed: 'passed',
     },
     instruction: {
@@ -45,6 +47,11 @@ export const rideMessages = defineMessages({
       title: 'Which station is next?',
       body: 'Check the display in the train, or listen for the announcement.',
       choose: 'Choose next station',
+      confirmTitle: 'Is {{station}} the very next stop?',
+      confirmBody:
+        'That is further on than expected. Choose where the train stops next, not where you get off.',
+      chooseAgain: 'Choose again',
+      confirm: 'Yes, it’s next',
       locationOff: 'Location is switched off, so we can’t find your train by ourselves.',
       approximateOnly: 'Approximate location isn’t precise enough to find your train.',
       denied: 'Without your location we can’t find your train by ourselves.',
@@ -165,6 +172,7 @@ export const rideMessages = defineMessages({
       onThisTrain: 'ఈ రైలులో ఉన్నాను',
       setAlert: 'అలర్ట్ పెట్టు',
       allStops: 'అన్ని స్టేషన్లు',
+      mapUnavailable: 'ప్రయాణం మధ్యలో టైమ్‌టేబుల్ మారినందున మ్యాప్ చూపలేం. మీ స్టేషన్లు, అలర్ట్ అలాగే ఉన్నాయి.',
       passed: 'దాటారు',
     },
     instruction: {
@@ -181,6 +189,10 @@ export const rideMessages = defineMessages({
       title: 'తర్వాతి స్టేషన్ ఏది?',
       body: 'రైలులోని డిస్‌ప్లే చూడండి, లేదా అనౌన్స్‌మెంట్ వినండి.',
       choose: 'తర్వాతి స్టేషన్ ఎంచుకోండి',
+      confirmTitle: 'తర్వాత రైలు ఆగేది {{station}} దగ్గరేనా?',
+      confirmBody: 'ఇది అనుకున్నదానికంటే ముందుంది. మీరు దిగేది కాదు, రైలు తర్వాత ఆగే స్టేషన్ ఎంచుకోండి.',
+      chooseAgain: 'మళ్లీ ఎంచుకోండి',
+      confirm: 'అవును, అదే',
       locationOff: 'లొకేషన్ ఆఫ్‌లో ఉంది, అందుకే మీ రైలును మేమే కనుగొనలేం.',
       approximateOnly: 'మీ రైలును కనుగొనడానికి సుమారు లొకేషన్ సరిపోదు.',
       denied: 'మీ లొకేషన్ లేకుండా మీ రైలును మేమే కనుగొనలేం.',
@@ -301,6 +313,8 @@ export const rideMessages = defineMessages({
       onThisTrain: 'میں اس ٹرین میں ہوں',
       setAlert: 'الرٹ لگائیں',
       allStops: 'تمام اسٹیشن',
+      mapUnavailable:
+        'سفر کے دوران ٹائم ٹیبل بدل گیا، اس لیے نقشہ نہیں دکھایا جا سکتا۔ آپ کے اسٹیشن اور الرٹ پر کوئی اثر نہیں۔',
       passed: 'گزر چکا',
     },
     instruction: {
@@ -317,6 +331,11 @@ export const rideMessages = defineMessages({
       title: 'اگلا اسٹیشن کون سا ہے؟',
       body: 'ٹرین میں لگا ڈسپلے دیکھیں یا اعلان سنیں۔',
       choose: 'اگلا اسٹیشن چنیں',
+      confirmTitle: 'کیا اگلا ہی اسٹیشن {{station}} ہے؟',
+      confirmBody:
+        'یہ اندازے سے آگے ہے۔ وہ اسٹیشن چنیں جہاں ٹرین اب رکے گی، وہ نہیں جہاں آپ کو اترنا ہے۔',
+      chooseAgain: 'دوبارہ چنیں',
+      confirm: 'ہاں، یہی ہے',
       locationOff: 'لوکیشن بند ہے، اس لیے ہم خود آپ کی ٹرین نہیں ڈھونڈ سکتے۔',
       approximateOnly: 'آپ کی ٹرین ڈھونڈنے کے لیے تخمینی لوکیشن کافی نہیں۔',
       denied: 'آپ کی لوکیشن کے بغیر ہم خود آپ کی ٹرین نہیں ڈھونڈ سکتے۔',

@@ -4,7 +4,13 @@ import { createFakeNotificationService } from '../../../dev/fakes/createFakeNoti
 import { createFakePermissionService } from '../../../dev/fakes/createFakePermissionService';
 import { parseClockTime, planJourney } from '../../../test/fixtures/ride';
 import { flushPromises, pressControl, renderApp } from '../../../test/renderApp';
-import { ALERT_URL, rideUntil, setClockTime, startJourneyAlert } from '../../../test/rideApp';
+import {
+  ALERT_URL,
+  removeStationByUpdate,
+  rideUntil,
+  setClockTime,
+  startJourneyAlert,
+} from '../../../test/rideApp';
 
 function renderSetup({ clockTime = '09:01', notificationOptions = {}, ...options } = {}) {
   const clock = createFakeClock(parseClockTime(clockTime));
@@ -228,4 +234,13 @@ describe('with an active alert', () => {
 
     expect(getAlert(stores).leadStations).toBe(2);
   });
+});
+
+it('starts after an update has removed the destination', async () => {
+  const app = await renderSetup();
+  await removeStationByUpdate(app, 'HTC');
+
+  await pressControl('Start alert');
+
+  expect(getAlert(app.stores).state).toBe('armed');
 });

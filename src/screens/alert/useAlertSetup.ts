@@ -22,18 +22,18 @@ export type Refusal = 'alertActive' | 'notificationsDenied' | 'notificationFaile
 
 type Dialog = Refusal | 'nextStation' | 'settingsFailed' | 'soundFailed';
 
-/** Starts from what an active alert or Live tracking already knows of `journey`. */
-function getInitialSetup(stores: Stores, journey: PlannedJourney, now: number) {
+const DEFAULT_LEAD: LeadStations = 1;
+
+/** Returns what an active alert or Live tracking already knows of `journey`. */
+function findKnownSetup(stores: Stores, journey: PlannedJourney) {
   const { alert } = stores.alert.state.getState();
   if (alert && isAlertActive(alert) && isSameJourney(alert.progress.journey, journey)) {
     return { progress: alert.progress, leadStations: alert.leadStations };
   }
-  const trackedProgress = stores.liveTracking.getState().session?.getState().progress;
-  const progress =
-    trackedProgress && isSameJourney(trackedProgress.journey, journey)
-      ? trackedProgress
-      : createProgress(stores.network.getState().network, journey, now);
-  return { progress, leadStations: 1 as const };
+  const progress = stores.liveTracking.getState().session?.getState().progress;
+  return progress && isSameJourney(progress.journey, journey)
+    ? { progress, leadStations: DEFAULT_LEAD }
+    : null;
 }
 
 export function useAlertSetup(journey: PlannedJourney) {
@@ -42,7 +42,13 @@ export function useAlertSetup(journey: PlannedJourney) {
   const stores = useStores();
   const { alert, network } = stores;
   const isUpdate = useAlertStatus(journey) === 'active';
-  const [initialSetup] = useState(() => getInitialSetup(stores, journey, clock.now()));
+  const [initialSetup] = useState(
+    () =>
+      findKnownSetup(stores, journey) ?? {
+        progress: createProgress(network.getState().network, journey, clock.now()),
+        leadStations: DEFAULT_LEAD,
+      },
+  );
   const [leadStations, setLeadStations] = useState<LeadStations>(initialSetup.leadStations);
   const [namedStation, setNamedStation] = useState<{ stationId: string; now: number } | null>(null);
   const [dialog, setDialog] = useState<Dialog | null>(null);
@@ -69,7 +75,9 @@ export function useAlertSetup(journey: PlannedJourney) {
     setIsStarting(true);
     const result = await alert.startAlert(journey, leadStations, {
       routeIndex: journey.routeIndex,
-      progress: namedStation ? progress : getInitialSetup(stores, journey, clock.now()).progress,
+      progress: namedStation
+        ? progress
+        : (findKnownSetup(stores, journey) ?? initialSetup).progress,
       shouldReplace,
     });
     setIsStarting(false);

@@ -44,7 +44,10 @@ export function MapScreen(props: MapScreenProps) {
     <View
       style={styles.fill}
       onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height)}>
-      <View aria-hidden={dialog === 'options' || dialog === 'location'} style={styles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={dialog === 'options' || dialog === 'location'}
+        style={styles.fill}>
         <MetroMap
           {...map.content}
           accessibilityLabel={t('map.networkLabel')}

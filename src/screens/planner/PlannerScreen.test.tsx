@@ -111,6 +111,16 @@ it('plans for the picked day and time', async () => {
   expect(screen.getByText('from Kukatpally · Saturday · arrive by 18:30')).toBeOnTheScreen();
 });
 
+it('reads an hour after midnight as the coming night', async () => {
+  await renderApp({ url: TRIP_URL, now: '2027-01-13T22:30' });
+
+  await pressControl('Arrive by', 'radio');
+  await pressControl('Hour 00', 'radio');
+  await pressControl('Done');
+
+  expect(screen.getByText('Tomorrow, 00:30')).toBeOnTheScreen();
+});
+
 it('lists a planned trip as recent, with its fare', async () => {
   await renderApp({ url: TRIP_URL });
 

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Chip, ChipRow, ScalingPressable, Sheet, Text } from '../../components';
+import { useServices } from '../../context/AppContext';
 import {
   DAY_MS,
   getCalendarDayStart,
   getLocalTime,
+  getServiceDayStart,
   HOUR_MS,
   MINUTE_MS,
   padTwoDigits,
@@ -29,9 +31,17 @@ interface TimePickerSheetProps {
 /** Picks a day of the coming week and a time, in Hyderabad time whatever the phone's zone. */
 export function TimePickerSheet({ title, instant, onChange, onClose }: TimePickerSheetProps) {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const todayStart = useTimedValue(getCalendarDayStart);
   const selectedDayStart = getCalendarDayStart(instant);
   const { hour, minute } = getLocalTime(instant);
+
+  /** In the evening, an hour after midnight means the coming night. */
+  function handleHourSelect(selectedHour: number) {
+    const selectedInstant = instant + (selectedHour - hour) * HOUR_MS;
+    const isLastNight = selectedInstant < getServiceDayStart(clock.now());
+    onChange(isLastNight ? selectedInstant + DAY_MS : selectedInstant);
+  }
 
   return (
     <Sheet
@@ -52,7 +62,7 @@ export function TimePickerSheet({ title, instant, onChange, onClose }: TimePicke
         label={t('planner.hour')}
         values={HOURS}
         selectedValue={hour}
-        onSelect={value => onChange(instant + (value - hour) * HOUR_MS)}
+        onSelect={handleHourSelect}
       />
       <NumberGrid
         label={t('planner.minute')}

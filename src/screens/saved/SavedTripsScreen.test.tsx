@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeStorage } from '../../../dev/fakes/createFakeStorage';
-import { removeStation } from '../../../test/fixtures/networkEdits';
 import storedTrips from '../../../test/fixtures/storage/savedTrips.v1.json';
-import { flushPromises, pressControl, renderApp, restartApp } from '../../../test/renderApp';
-import { bundledDocument } from '../../data/bundledNetwork';
+import { pressControl, renderApp, restartApp } from '../../../test/renderApp';
+import { removeStationByUpdate } from '../../../test/rideApp';
 
 const WORK_ROW = 'Work, Kukatpally to HITEC City, next train at 09:02, ₹60';
 
@@ -148,14 +147,9 @@ it('plans the return trip', async () => {
 });
 
 it('keeps a trip whose station an update removes, and says why it cannot be planned', async () => {
-  const { services, stores } = await renderWithTrips('manzil://saved');
-  services.networkData.setDocument({
-    ...removeStation(bundledDocument, 'HTC'),
-    dataVersion: '2027-01-01.001',
-  });
+  const app = await renderWithTrips('manzil://saved');
 
-  await act(stores.network.checkForUpdate);
-  await flushPromises();
+  await removeStationByUpdate(app, 'HTC');
 
   expect(
     screen.getByLabelText(

@@ -32,7 +32,8 @@ export const SwipeableTripRow = memo(function SwipeableTripRowContent({
   const { content, label } = useSavedTripRow(trip);
   const { title } = useSavedTripNames()(trip);
 
-  // Swipeable's left and right are physical sides in either layout direction.
+  // Swipeable's left and right are physical sides in either layout direction. Gesture Handler's
+  // Pressable does not pass `aria-label` on to the native view.
   return (
     <Swipeable
       renderLeftActions={isRightToLeft ? renderDeleteAction : undefined}
@@ -46,7 +47,7 @@ export const SwipeableTripRow = memo(function SwipeableTripRowContent({
         <View style={styles.trip}>
           <Pressable
             role="button"
-            aria-label={label}
+            accessibilityLabel={label}
             onPress={() => onOpen(trip)}
             style={({ pressed }) => pressed && styles.pressed}>
             <ListRowContent {...content} />
@@ -54,7 +55,7 @@ export const SwipeableTripRow = memo(function SwipeableTripRowContent({
         </View>
         <Pressable
           role="button"
-          aria-label={t('saved.options', { trip: title })}
+          accessibilityLabel={t('saved.options', { trip: title })}
           onPress={() => onShowOptions(trip)}
           style={({ pressed }) => [styles.optionsButton, pressed && styles.pressed]}>
           <Icon name="dots-vertical" color="textSecondary" />
@@ -77,8 +78,8 @@ function DeleteAction({ progress }: { progress: SharedValue<number> }) {
     <Animated.View aria-hidden style={[styles.deleteAction, visibility]}>
       <Icon name="trash-can-outline" color="onDanger" />
       <Text variant="label" color="onDanger">
-        {t('saved.delete')}{' '}
-      </Text>{' '}
+        {t('saved.delete')}
+      </Text>
     </Animated.View>
   );
 }

@@ -4,7 +4,13 @@ import { createFakePermissionService } from '../../../dev/fakes/createFakePermis
 import { createFakeVehicleFeed } from '../../../dev/fakes/createFakeVehicleFeed';
 import { parseClockTime } from '../../../test/fixtures/ride';
 import { flushPromises, pressControl, renderApp } from '../../../test/renderApp';
-import { rideUntil, setClockTime, startJourneyAlert, TRACKING_URL } from '../../../test/rideApp';
+import {
+  removeStationByUpdate,
+  rideUntil,
+  setClockTime,
+  startJourneyAlert,
+  TRACKING_URL,
+} from '../../../test/rideApp';
 import * as timeline from '../../components/Timeline/TimelineRow';
 
 const UNAVAILABLE = 'Live position unavailable – showing timetable estimate';
@@ -178,9 +184,21 @@ describe('I’m on this train', () => {
 
     await pressControl('I’m on this train');
     await pressControl('Erragadda');
+    await pressControl('Yes, it’s next');
 
     expect(screen.getByRole('heading', { name: 'Erragadda' })).toBeOnTheScreen();
     expect(getStopLabels()).toContain('Ameerpet, 09:14');
+  });
+
+  it('does not move to a distant station that the rider takes back', async () => {
+    await renderTracking('09:04:30', { permissions: createFakePermissionService('blocked') });
+    await pressControl('I’m on this train');
+    await pressControl('HITEC City');
+
+    await pressControl('Choose again');
+    await pressControl('Moosapet');
+
+    expect(screen.getByRole('heading', { name: 'Moosapet' })).toBeOnTheScreen();
   });
 
   it('hands the train that it found to the alert', async () => {
@@ -188,6 +206,7 @@ describe('I’m on this train', () => {
     await renderTracking('09:07:30', { url: NEXT_TRIP_URL, permissions });
     await pressControl('I’m on this train');
     await pressControl('Erragadda');
+    await pressControl('Yes, it’s next');
 
     await pressControl('Set alert');
 
@@ -225,4 +244,16 @@ it.each([
   await renderTracking('09:01', { url: `manzil://trip/${path}/live` });
 
   expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+describe('after an update has removed the destination', () => {
+  beforeEach(async () => removeStationByUpdate(await renderTracking('09:07:20'), 'HTC'));
+
+  it('keeps its name', () => {
+    expect(screen.getByText('Arrive at HITEC City at 09:37')).toBeOnTheScreen();
+  });
+
+  it('says why there is no map', () => {
+    expect(screen.getByText(/^The timetable changed during this trip/)).toBeOnTheScreen();
+  });
 });

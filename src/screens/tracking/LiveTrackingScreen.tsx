@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components';
-import { getNameableStationIds, type PlannedJourney } from '../../domain';
+import type { PlannedJourney } from '../../domain';
 import type { ScreenProps } from '../../navigation/types';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { InstructionCallout } from './InstructionCallout';
 import { JourneyResolver } from './JourneyResolver';
-import { NextStationSheet, type LocationProblem } from './NextStationSheet';
+import { NextStationPicker } from './NextStationPicker';
+import type { LocationProblem } from './NextStationSheet';
 import { NextStopSummary } from './NextStopSummary';
 import { SourceNotice } from './SourceNotice';
 import { StopList } from './StopList';
@@ -50,14 +51,9 @@ function LiveTracking({ journey }: { journey: PlannedJourney }) {
     }
   }
 
-  function handleNextStationSelect(stationId: string) {
-    session.nameNextStation(stationId);
-    setPicker(null);
-  }
-
   return (
     <View style={styles.screen}>
-      <View aria-hidden={picker !== null} style={styles.fill}>
+      <View collapsable={false} aria-hidden={picker !== null} style={styles.fill}>
         <View style={styles.map} onLayout={event => setMapHeight(event.nativeEvent.layout.height)}>
           <TrackingMap session={session} padding={{ top: topInset, bottom: sheetHeight }} />
           <View style={[styles.backButton, { top: insets.top + spacing.xs }]}>
@@ -73,10 +69,9 @@ function LiveTracking({ journey }: { journey: PlannedJourney }) {
         <TrackingFooter session={session} journey={journey} onFollowPhone={handleFollowPhone} />
       </View>
       {picker && (
-        <NextStationSheet
-          stationIds={getNameableStationIds(session.getState().progress)}
+        <NextStationPicker
+          session={session}
           locationProblem={picker.locationProblem}
-          onSelect={handleNextStationSelect}
           onClose={() => setPicker(null)}
         />
       )}

@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
-import { TripMap } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Callout, TripMap } from '../../components';
 import { isOpenStation, type Network, type Progress } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import type { MapInsets } from '../../map/types';
+import { spacing } from '../../theme';
 import { useTrackingValue, type SessionProps } from './useTrackingSession';
 
 /** A data update during the ride can remove a station or a line of the journey. */
@@ -17,6 +19,7 @@ function isOnNetwork({ stationsById, linesById }: Network, { stations, rides }: 
 }
 
 export function TrackingMap({ session, padding }: SessionProps & { padding: MapInsets }) {
+  const { t } = useTranslation();
   const network = useNetwork();
   const legs = useTrackingValue(session, ({ progress }) =>
     isOnNetwork(network, progress) ? progress.journey.legs : null,
@@ -27,11 +30,17 @@ export function TrackingMap({ session, padding }: SessionProps & { padding: MapI
     nextStationId: view.nextStop?.stationId ?? null,
   }));
 
-  return (
-    legs && <TripMap legs={legs} train={train} padding={padding} isInteractive style={styles.map} />
-  );
+  if (!legs) {
+    return (
+      <View style={[styles.notice, { paddingTop: padding.top }]}>
+        <Callout icon="map-marker-off-outline" body={t('ride.tracking.mapUnavailable')} />
+      </View>
+    );
+  }
+  return <TripMap legs={legs} train={train} padding={padding} isInteractive style={styles.map} />;
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
+  notice: { paddingHorizontal: spacing.gutter },
 });

@@ -49,7 +49,8 @@ export function JourneyCard({
       </View>
       {getRideLegs(selected.journey).length > 0 && (
         <>
-          <Divider /> <CardFooter caption={t('common.board.scheduled')} action={departedAction} />
+          <Divider />
+          <CardFooter caption={t('common.board.scheduled')} action={departedAction} />
         </>
       )}
     </Card>

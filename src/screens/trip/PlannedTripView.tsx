@@ -40,14 +40,15 @@ export function PlannedTripView({ request, summary, onSelect, onShowNext }: Plan
   const shareTrip = useShareTrip(request, summary);
   const { originId, destinationId } = request;
   const { journey } = summary.selected;
-  const journeyParams = {
-    originId,
-    destinationId,
-    departAt: journey.departAt,
-    routeIndex: journey.routeIndex,
-  };
   const hasRide = getRideLegs(journey).length > 0;
   const closeSheet = () => setOpenSheet(null);
+
+  /** Picks the journey too, so that Back returns to the train that the rider took. */
+  function openJourney(screenName: 'ArrivalAlert' | 'LiveTracking') {
+    const { departAt, routeIndex } = journey;
+    onSelect(journey);
+    navigation.navigate(screenName, { originId, destinationId, departAt, routeIndex });
+  }
 
   function handleShare() {
     shareTrip().catch(() => setToastMessage(t('trip.shareFailed')));
@@ -82,14 +83,11 @@ export function PlannedTripView({ request, summary, onSelect, onShowNext }: Plan
             <Button
               variant="tonal"
               label={t('trip.setAlert')}
-              onPress={() => navigation.navigate('ArrivalAlert', journeyParams)}
+              onPress={() => openJourney('ArrivalAlert')}
             />
           )}
           {hasRide && (
-            <Button
-              label={t('trip.track')}
-              onPress={() => navigation.navigate('LiveTracking', journeyParams)}
-            />
+            <Button label={t('trip.track')} onPress={() => openJourney('LiveTracking')} />
           )}
         </ScreenFooter>
       }>

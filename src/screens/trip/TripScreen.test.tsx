@@ -67,6 +67,16 @@ describe('as trains leave', () => {
     expect(screen.getByText('This train left at 09:06')).toBeOnTheScreen();
   });
 
+  it('keeps the journey that the rider tracked', async () => {
+    const { services } = await renderApp({ url: KUKATPALLY_TO_HITEC_CITY });
+    await pressControl('Track train');
+    act(() => services.clock.advanceTime(9 * 60_000));
+
+    await pressControl('Back');
+
+    expect(getSelectedJourney()).toHaveAccessibleName('Leave at 09:02, arrive at 09:37');
+  });
+
   it('offers the train that has just left', async () => {
     await renderApp({ url: KUKATPALLY_TO_HITEC_CITY, now: '2027-01-13T09:03' });
 
@@ -111,6 +121,14 @@ it('switches to the other route round the loop', async () => {
   await pressControl('Show this route');
 
   expect(getSelectedJourney()).toHaveAccessibleName(/arrive at 09:36$/);
+});
+
+it('names the requested day when the journey is on the next', async () => {
+  await renderApp({
+    url: `${KUKATPALLY_TO_HITEC_CITY}?leaveAt=${parseInstant('2027-01-15T23:30')}`,
+  });
+
+  expect(screen.getByText('from Kukatpally · Friday · leave at 23:30')).toBeOnTheScreen();
 });
 
 it('says that no train arrives in time', async () => {

@@ -8,30 +8,22 @@ import { useNames } from '../../hooks/useNames';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { formatDay, formatTime, joinCaption } from '../../i18n';
 
-/** Returns the title and subtitle of Trip result. A journey that is not today's names its day. */
+/** Returns the title and subtitle of Trip result. A time that is not today's has its day. */
 export function useTripHeader(request: TripSummaryRequest, { selected }: PlannedTripSummary) {
   const { t } = useTranslation();
   const { getStationName } = useNames();
   const todayStart = useTimedValue(getCalendarDayStart);
-  const { departAt } = selected.journey;
   const { timing, selection } = request;
-  const day = getCalendarDayStart(departAt) !== todayStart && formatDay(t, departAt, todayStart);
-
-  function describeTiming() {
-    if (timing.mode !== 'leaveNow') {
-      return t(`trip.timing.${timing.mode}`, { time: formatTime(timing.instant) });
-    }
-    return selection || day
-      ? t('trip.timing.leaveAt', { time: formatTime(departAt) })
-      : t('trip.timing.leaveNow');
-  }
+  const instant = timing.mode === 'leaveNow' ? selected.journey.departAt : timing.instant;
+  const day = getCalendarDayStart(instant) !== todayStart && formatDay(t, instant, todayStart);
+  const mode = timing.mode === 'leaveNow' && (selection || day) ? 'leaveAt' : timing.mode;
 
   return {
     title: getStationName(request.destinationId),
     subtitle: joinCaption(t, [
       t('trip.from', { station: getStationName(request.originId) }),
       day,
-      describeTiming(),
+      t(`trip.timing.${mode}`, { time: formatTime(instant) }),
     ]),
   };
 }

@@ -53,6 +53,19 @@ it('lists a scheduled notification until it is cancelled', async () => {
   expect(await service.getScheduledIds()).toEqual([]);
 });
 
+it('cancels the timed notification that a shown one replaces, except on iOS', async () => {
+  const { service } = createService();
+  await service.showNotification(ALERT);
+
+  await service.cancelScheduledNotification('alert.0');
+
+  const nativeCancel = Platform.select({
+    ios: native.cancelTriggerNotification,
+    android: native.cancelAllNotificationsWithIds,
+  });
+  expect(nativeCancel).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
+});
+
 it('rounds the time of a scheduled notification up to a whole second', async () => {
   await createService().service.scheduleNotification(ALERT, 4_000_000_000_001);
 

@@ -45,6 +45,7 @@ export function createNotifeeService(): NotificationService {
   /** The link of a tap that arrived before anything listened. */
   let pendingUrl: string | null = null;
   let hasRequestedPermission = false;
+  let lastShownId: string | null = null;
 
   async function getPermission(status: AuthorizationStatus): Promise<NotificationPermission> {
     if (status === AuthorizationStatus.AUTHORIZED) {
@@ -110,6 +111,7 @@ export function createNotifeeService(): NotificationService {
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     async showNotification(notification) {
       await notifee.displayNotification(buildAlertContent(notification));
+      lastShownId = notification.id;
     },
     async scheduleNotification(notification, showAt) {
       // Notifee drops an exact alarm that Android denies, and reports success.
@@ -125,7 +127,12 @@ export function createNotifeeService(): NotificationService {
       });
     },
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
-    cancelScheduledNotification: id => notifee.cancelTriggerNotification(id),
+    async cancelScheduledNotification(id) {
+      // On iOS the shown request has replaced the scheduled one, and a cancel could withdraw it.
+      if (Platform.OS !== 'ios' || id !== lastShownId) {
+        await notifee.cancelTriggerNotification(id);
+      }
+    },
     // Android keeps a foreground service's notification through this call.
     dismissNotifications: () => notifee.cancelDisplayedNotifications(),
     showOngoingNotification: foregroundService.show,
