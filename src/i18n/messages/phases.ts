@@ -6,7 +6,6 @@ export const phasesMessages = defineMessages({
     description: 'What is built and what is planned',
     showAll: 'See all phases',
     asOf: 'As of {{date}}',
-    range: '{{from}} – {{to}}',
     openUnit: 'km open',
     remaining: '{{distance}} more in {{phase}}',
     lengthByStatus: {
@@ -31,7 +30,6 @@ export const phasesMessages = defineMessages({
     description: 'పూర్తయినవి, రాబోయేవి',
     showAll: 'అన్ని దశలు చూడండి',
     asOf: '{{date}} నాటి సమాచారం',
-    range: '{{from}} – {{to}}',
     openUnit: 'కి.మీ అందుబాటులో',
     remaining: '{{phase}}లో మరో {{distance}}',
     lengthByStatus: {
@@ -55,7 +53,6 @@ export const phasesMessages = defineMessages({
     description: 'کیا بن چکا ہے اور کیا بننے والا ہے',
     showAll: 'تمام مراحل دیکھیں',
     asOf: '{{date}} تک کی معلومات',
-    range: '{{from}} – {{to}}',
     openUnit: 'کلومیٹر چالو',
     remaining: '{{phase}} میں مزید {{distance}}',
     lengthByStatus: {

@@ -46,7 +46,7 @@ export function LineCard({ line }: { line: Line }) {
         <View style={styles.body}>
           <LineStrip color={line.colorHex} stops={stops} />
           {isLargeText ? (
-            <Text variant="label">{t('phases.range', { from, to })}</Text>
+            <Text variant="label">{t('common.range', { from, to })}</Text>
           ) : (
             <View style={styles.termini}>
               <Text variant="label" style={styles.terminus}>

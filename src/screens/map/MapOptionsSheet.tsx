@@ -27,8 +27,11 @@ export function MapOptionsSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title={t('map.options')} onClose={onClose}>
       <SegmentedControl
-        label={t('map.labels')}
-        options={MAP_LABEL_MODES.map(value => ({ value, label: t(`map.labelModes.${value}`) }))}
+        label={t('settings.mapLabels')}
+        options={MAP_LABEL_MODES.map(value => ({
+          value,
+          label: t(`settings.mapLabelModes.${value}`),
+        }))}
         value={useSetting('mapLabels')}
         onChange={mapLabels => settings.changeSettings({ mapLabels })}
       />
@@ -38,7 +41,7 @@ export function MapOptionsSheet({ onClose }: { onClose: () => void }) {
           <KeyRow
             key={line.id}
             label={getLineName(line.id)}
-            caption={t('map.termini', { first, last })}>
+            caption={t('common.range', { from: first, to: last })}>
             <LineBadge line={line} />
           </KeyRow>
         );

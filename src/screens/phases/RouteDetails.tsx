@@ -29,7 +29,7 @@ export function RouteDetails({ route, color }: RouteDetailsProps) {
           <Callout
             key={`${fromStationId}/${toStationId}`}
             icon="calendar-check-outline"
-            title={t('phases.range', {
+            title={t('common.range', {
               from: getStationName(fromStationId),
               to: getStationName(toStationId),
             })}

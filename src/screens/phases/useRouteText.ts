@@ -9,7 +9,7 @@ export function useRouteText({ fromName, toName, lengthKm, stationCount }: Phase
   const { getAreaName } = useAreaNames();
   const from = getAreaName(fromName);
   return {
-    title: toName === null ? from : t('phases.range', { from, to: getAreaName(toName) }),
+    title: toName === null ? from : t('common.range', { from, to: getAreaName(toName) }),
     caption: joinCaption(t, [
       lengthKm !== null && formatDistance(t, lengthKm, 1),
       stationCount !== null && t('lines.stationCount', { count: stationCount }),

@@ -60,7 +60,7 @@ function LineRow({ line }: { line: Line }) {
         )
       }
       title={getLineName(line.id)}
-      subtitle={t('phases.range', { from, to })}
+      subtitle={t('common.range', { from, to })}
       trailingIcon="chevron-right"
       onPress={() => navigation.navigate('Line', { lineId: line.id }, { pop: true })}
     />

@@ -49,7 +49,7 @@ function FirstAndLastTrainRow({ lineId, lineTerminusId, firstAt, lastAt }: First
       <LineBadge line={getLine(network, lineId)} size="small" />
       <View style={styles.texts}>
         <Text style={styles.title}>{title}</Text>
-        <Text variant="time">{t('phases.range', { from: first, to: last })}</Text>
+        <Text variant="time">{t('common.range', { from: first, to: last })}</Text>
       </View>
     </View>
   );

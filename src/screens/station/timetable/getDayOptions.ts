@@ -16,7 +16,7 @@ function formatWeekdays(t: TFunction, weekdays: number[]): string {
   const names = weekdays.map(weekday => formatWeekday(t, weekday, 'short'));
   const isConsecutive = weekdays.every((weekday, index) => weekday === (weekdays[0] + index) % 7);
   return isConsecutive
-    ? t('phases.range', { from: names[0], to: names[names.length - 1] })
+    ? t('common.range', { from: names[0], to: names[names.length - 1] })
     : names.join(t('common.board.listSeparator'));
 }
 
