@@ -27,7 +27,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   raised: { backgroundColor: colors.surface, boxShadow: shadows.card },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   tonal: { backgroundColor: colors.accentContainer },
   plain: { backgroundColor: 'transparent' },
 }));

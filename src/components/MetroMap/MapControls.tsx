@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { Linking, Pressable, View } from 'react-native';
+import { Linking, Pressable, StyleSheet, View } from 'react-native';
 import type { ScreenRect, ScreenSize } from '../../map/types';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -59,7 +59,6 @@ function openLink(url: string) {
 
 const Attribution = memo(function AttributionContent({ bottomInset }: { bottomInset: number }) {
   const palette = useMapPalette();
-  const styles = useStyles();
   return (
     <View style={[styles.attribution, { bottom: bottomInset + 2, backgroundColor: palette.land }]}>
       {CREDITS.map(({ text, url }) => (
@@ -79,7 +78,6 @@ const Attribution = memo(function AttributionContent({ bottomInset }: { bottomIn
 
 /** The attribution and the recentre button, above whatever covers the bottom of the map. */
 export function MapControls({ bottomInset, recenterAction }: MapControlsProps) {
-  const styles = useStyles();
   return (
     <>
       <Attribution bottomInset={bottomInset} />
@@ -92,7 +90,7 @@ export function MapControls({ bottomInset, recenterAction }: MapControlsProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
     start: spacing.gutter - spacing.xs,
@@ -102,11 +100,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
   },
   credit: { fontSize: 9, lineHeight: ATTRIBUTION_HEIGHT - 4 },
-  button: {
-    position: 'absolute',
-    end: spacing.gutter,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+  button: { position: 'absolute', end: spacing.gutter },
+});

@@ -164,6 +164,6 @@ export const tripMessages = defineMessages({
     },
     save: 'محفوظ کریں',
     setAlert: 'الرٹ لگائیں',
-    track: 'ٹرین ٹریک کریں',
+    track: 'ٹریک کریں',
   },
 });
