@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getRideLegs, SECOND_MS, type RideLeg } from '../../src/domain';
+import { clamp, getRideLegs, SECOND_MS, type RideLeg } from '../../src/domain';
+import { getJourneyParams } from '../../src/navigation/getJourneyParams';
 import { getTrackingUrl } from '../../src/navigation/links';
 import type { JourneyParams } from '../../src/navigation/types';
-import { getJourneyParams } from '../../src/screens/tracking/findJourney';
 import type { Stores } from '../../src/stores/createStores';
 import type { FakeClock } from '../fakes/createFakeClock';
 import type { FakeLocationService } from '../fakes/createFakeLocationService';
@@ -48,7 +48,7 @@ export function createRideSimulator(options: RideSimulatorOptions): RideSimulato
 
   function emitFix(legs: RideLeg[], timestamp: number) {
     const leg = legs.find(({ arriveAt }) => timestamp <= arriveAt) ?? legs[legs.length - 1];
-    const instant = Math.min(Math.max(timestamp, leg.departAt), leg.arriveAt);
+    const instant = clamp(timestamp, leg.departAt, leg.arriveAt);
     const position = getScheduledPosition(stores.network.getState().network, leg.tripId, instant);
     if (position) {
       location.emitFix({ lat: position.lat, lon: position.lon, accuracyMeters: 10, timestamp });

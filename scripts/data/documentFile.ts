@@ -1,13 +1,10 @@
 import { mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { parseNetworkDocument, type NetworkDocument } from '../../src/domain';
+import { MAX_DOCUMENT_BYTES, parseNetworkDocument, type NetworkDocument } from '../../src/domain';
 import { InputError } from './InputError';
 
 export const BUNDLED_DOCUMENT_PATH = join(__dirname, '../../src/data/network.json');
-
-/** The app refuses a larger download. */
-const MAX_DOCUMENT_BYTES = 1_000_000;
 
 export function readDocument(path: string): NetworkDocument {
   try {

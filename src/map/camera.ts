@@ -1,4 +1,4 @@
-import type { Coordinates } from '../domain';
+import { clamp, type Coordinates } from '../domain';
 import { getWorldScale, toCoordinates, toWorldPoint, WORLD_SIZE } from './projection';
 import { TILE_SET } from './tileSet';
 import type { CameraTransition, MapCamera, MapInsets, ScreenSize } from './types';
@@ -25,10 +25,6 @@ export interface MapFocus {
   maxZoom: number;
   /** Defaults to a short ease. */
   motion?: Omit<CameraTransition, 'camera'>;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 export function isInCity({ lat, lon }: Coordinates): boolean {

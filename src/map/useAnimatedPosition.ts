@@ -4,7 +4,7 @@ import type { Coordinates } from '../domain';
 /** About a metre. Rounding to it skips the frames in which a marker would not visibly move. */
 const STEP_DEGREES = 1e-5;
 
-function interpolate(from: number, to: number, progress: number): number {
+function interpolateInSteps(from: number, to: number, progress: number): number {
   return to - Math.round(((to - from) * (1 - progress)) / STEP_DEGREES) * STEP_DEGREES;
 }
 
@@ -23,8 +23,8 @@ export function useAnimatedPosition(target: Coordinates, durationMs = 0): Coordi
     let frameId = requestAnimationFrame(function drawFrame() {
       const progress = Math.min(1, (Date.now() - startedAt) / durationMs);
       const next = {
-        lat: interpolate(from.lat, lat, progress),
-        lon: interpolate(from.lon, lon, progress),
+        lat: interpolateInSteps(from.lat, lat, progress),
+        lon: interpolateInSteps(from.lon, lon, progress),
       };
       if (next.lat !== positionRef.current.lat || next.lon !== positionRef.current.lon) {
         positionRef.current = next;

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLine, type Departure } from '../../domain';
+import { getLine, getLineTerminusId, type Departure } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useTimedValue } from '../../hooks/useTimedValue';
@@ -14,8 +14,6 @@ import { Text } from '../Text';
 
 interface DepartureRowProps {
   departure: Departure;
-  /** The end of the line in the train's direction, which a short turn does not reach. */
-  lineTerminusId: string;
   /** The following trains in this direction. Without them the row shows its own clock time. */
   laterDepartures?: Departure[];
 }
@@ -23,7 +21,7 @@ interface DepartureRowProps {
 /** One train and its countdown. It re-renders only when a number that it shows changes. */
 export const DepartureRow = memo(DepartureRowContent, isEqual);
 
-function DepartureRowContent({ departure, lineTerminusId, laterDepartures }: DepartureRowProps) {
+function DepartureRowContent({ departure, laterDepartures }: DepartureRowProps) {
   const { t } = useTranslation();
   const network = useNetwork();
   const { getStationName, getLineName } = useNames();
@@ -36,6 +34,7 @@ function DepartureRowContent({ departure, lineTerminusId, laterDepartures }: Dep
     departure.platform !== '' && t('common.platform', { platform: departure.platform });
   const clockTime =
     !laterDepartures && countdown.kind !== 'clockTime' && formatTime(departure.departAt);
+  const lineTerminusId = getLineTerminusId(network, departure.lineId, departure.direction);
   const shortTurnNote =
     departure.isShortTurn &&
     t('common.board.endsBefore', { station: getStationName(lineTerminusId) });

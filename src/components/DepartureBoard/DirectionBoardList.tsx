@@ -30,12 +30,7 @@ export function DirectionBoardList({ stationId }: { stationId: string }) {
         const key = `${board.lineId}/${board.direction}`;
         const [departure, ...laterDepartures] = board.departures;
         return departure ? (
-          <DepartureRow
-            key={key}
-            departure={departure}
-            laterDepartures={laterDepartures}
-            lineTerminusId={board.lineTerminusId}
-          />
+          <DepartureRow key={key} departure={departure} laterDepartures={laterDepartures} />
         ) : (
           <EndedDirectionRow key={key} board={board} />
         );

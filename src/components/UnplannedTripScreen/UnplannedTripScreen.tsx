@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { UnplannedTrip } from '../../domain';
-import { useNames } from '../../hooks/useNames';
+import { useUnplannedText } from '../../hooks/useUnplannedText';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
 
@@ -9,16 +9,14 @@ import { Screen } from '../Screen';
 export function UnplannedTripScreen({ reason }: { reason: UnplannedTrip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getStationName } = useNames();
-  const station = 'stationId' in reason ? getStationName(reason.stationId) : '';
+  const getUnplannedText = useUnplannedText();
   return (
     <Screen title={t('common.appName')}>
       <EmptyState
         icon={
           reason.status === 'stationNotOpen' ? 'progress-wrench' : 'map-marker-question-outline'
         }
-        title={t(`common.unplanned.${reason.status}.title`)}
-        body={t(`common.unplanned.${reason.status}.body`, { station })}
+        {...getUnplannedText(reason)}
         action={{
           label: t('common.planTrip'),
           onPress: () => navigation.navigate('Planner', {}, { pop: true }),

@@ -1,3 +1,4 @@
+export { clamp } from './arithmetic';
 export {
   getDistanceKm,
   getWalkMinutes,

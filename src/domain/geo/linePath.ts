@@ -1,6 +1,7 @@
 import { memoizeByKey } from '../network/memoize';
 import { getLine, getLineStations, type Network } from '../network/network';
-import { RADIANS_PER_DEGREE } from './distance';
+import { interpolateCoordinates } from './arithmetic';
+import { projectOntoPolyline } from './projectOntoPolyline';
 import type { Coordinates } from './types';
 
 export interface LinePath {
@@ -11,47 +12,15 @@ export interface LinePath {
   stationPointIndexes: number[];
 }
 
-interface Projection {
-  point: Coordinates;
-  /** In degrees of latitude, squared. Only for comparing projections of one position. */
-  squaredDistance: number;
-}
-
-function projectOntoSegment(
-  position: Coordinates,
-  start: Coordinates,
-  end: Coordinates,
-): Projection {
-  const lonScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
-  const segmentX = (end.lon - start.lon) * lonScale;
-  const segmentY = end.lat - start.lat;
-  const offsetX = (position.lon - start.lon) * lonScale;
-  const offsetY = position.lat - start.lat;
-  const squaredLength = segmentX ** 2 + segmentY ** 2;
-  const ratio = squaredLength === 0 ? 0 : (offsetX * segmentX + offsetY * segmentY) / squaredLength;
-  const fraction = Math.min(1, Math.max(0, ratio));
-  return {
-    point: {
-      lat: start.lat + fraction * (end.lat - start.lat),
-      lon: start.lon + fraction * (end.lon - start.lon),
-    },
-    squaredDistance: (offsetX - fraction * segmentX) ** 2 + (offsetY - fraction * segmentY) ** 2,
-  };
-}
-
 /** Inserts the point of `points` nearest to `position`, after `minIndex`, and returns its index. */
 function insertProjection(points: Coordinates[], position: Coordinates, minIndex: number): number {
-  let nearest = projectOntoSegment(position, points[minIndex], points[minIndex + 1]);
-  let nearestIndex = minIndex + 1;
-  for (let index = minIndex + 2; index < points.length; index++) {
-    const projection = projectOntoSegment(position, points[index - 1], points[index]);
-    if (projection.squaredDistance < nearest.squaredDistance) {
-      nearest = projection;
-      nearestIndex = index;
-    }
-  }
-  points.splice(nearestIndex, 0, nearest.point);
-  return nearestIndex;
+  const { endIndex, fraction } = projectOntoPolyline(points, position, minIndex);
+  points.splice(
+    endIndex,
+    0,
+    interpolateCoordinates(points[endIndex - 1], points[endIndex], fraction),
+  );
+  return endIndex;
 }
 
 const getWholeLinePath = memoizeByKey((network: Network, lineId: string): LinePath => {

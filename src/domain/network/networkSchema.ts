@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
 
+/** Keeps the stored copy below 2 MB, above which Android cannot read a storage entry. */
+export const MAX_DOCUMENT_BYTES = 1_000_000;
+
 const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
 const name = z.string().check(z.minLength(1), z.maxLength(120));
 const latitude = z.number().check(z.gte(-90), z.lte(90));

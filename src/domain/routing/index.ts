@@ -4,7 +4,7 @@ export {
   getNextJourneys,
   getPinnedJourney,
 } from './findJourneys';
-export { planTrip } from './planTrip';
+export { findTripEndProblem, planTrip } from './planTrip';
 export { timeJourney } from './timeJourney';
 export { getTripSummary } from './tripSummary';
 export type * from './types';

@@ -6,15 +6,23 @@ import { toRouteOption } from './routeOption';
 import { findFirstTimedRoute, type TimedRoute } from './timedRoute';
 import type { StationPair, TripPlan, TripRequest, UnplannedTrip } from './types';
 
-/** Returns why `findRoutes` has no route between the stations. */
-export function getNoRouteReason(network: Network, pair: StationPair): UnplannedTrip {
-  for (const stationId of [pair.originId, pair.destinationId]) {
+/** Returns what is wrong with the trip ends that are set so far, or null. */
+export function findTripEndProblem(
+  network: Network,
+  { originId, destinationId }: Partial<StationPair>,
+): UnplannedTrip | null {
+  for (const stationId of [originId, destinationId].filter(id => id !== undefined)) {
     const station = network.stationsById.get(stationId);
     if (!station || !isOpenStation(station)) {
       return { status: station ? 'stationNotOpen' : 'unknownStation', stationId };
     }
   }
-  return { status: pair.originId === pair.destinationId ? 'sameStation' : 'noRoute' };
+  return originId !== undefined && originId === destinationId ? { status: 'sameStation' } : null;
+}
+
+/** Returns why `findRoutes` has no route between the stations. */
+export function getNoRouteReason(network: Network, pair: StationPair): UnplannedTrip {
+  return findTripEndProblem(network, pair) ?? { status: 'noRoute' };
 }
 
 /** Times each route from `departAt`, and omits one that has no train within a week. */

@@ -16,7 +16,8 @@ import type { Departure, DirectionBoard, FirstAndLastTrain } from './types';
 
 type LineDirection = Pick<DirectionBoard, 'lineId' | 'direction' | 'lineTerminusId'>;
 
-function getLineTerminusId(network: Network, lineId: string, direction: Direction): string {
+/** Returns the end of the line in `direction`, which a short turn does not reach. */
+export function getLineTerminusId(network: Network, lineId: string, direction: Direction): string {
   const stations = getLineStations(network, lineId);
   return stations[direction === 0 ? stations.length - 1 : 0].station.id;
 }

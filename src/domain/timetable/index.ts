@@ -3,6 +3,7 @@ export {
   getDayDepartures,
   getDirectionBoards,
   getFirstAndLastTrains,
+  getLineTerminusId,
   getNextDepartures,
 } from './departures';
 export { getLineFrequencyMinutes } from './frequency';

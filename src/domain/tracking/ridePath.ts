@@ -1,10 +1,9 @@
 import { type Coordinates, getDistanceKm, getLinePath } from '../geo';
+import { interpolate, interpolateCoordinates } from '../geo/arithmetic';
+import { projectOntoPolyline } from '../geo/projectOntoPolyline';
 import type { Network } from '../network';
 import type { LegStop } from '../routing';
-import { clamp, interpolate } from './arithmetic';
-import type { PathPoint, RidePath } from './types';
-
-const KM_PER_DEGREE = 111.2;
+import type { RidePath } from './types';
 
 /** The coordinates of a terminus lie up to 170 m from the published alignment. */
 const MAX_OFFSET_KM = 0.25;
@@ -55,42 +54,22 @@ export function snapToPath(
   coordinates: Coordinates,
   accuracyKm: number,
 ): number | null {
-  const distanceKm = projectOntoPath(path.points, coordinates);
-  if (distanceKm === null) {
+  const { points } = path;
+  const { endIndex, fraction, offsetKm } = projectOntoPolyline(points, coordinates);
+  if (offsetKm >= MAX_OFFSET_KM) {
     return null;
   }
+  const distanceKm = interpolate(
+    points[endIndex - 1].distanceKm,
+    points[endIndex].distanceKm,
+    fraction,
+  );
   const nearStopKm = path.stopDistancesKm.find(
     stopKm =>
       distanceKm >= stopKm - ARRIVAL_DISTANCE_KM &&
       distanceKm <= stopKm + DEPARTURE_DISTANCE_KM + accuracyKm,
   );
   return nearStopKm ?? distanceKm;
-}
-
-/** Projects in a plane centred on `origin`, which is exact enough within `MAX_OFFSET_KM`. */
-function projectOntoPath(points: PathPoint[], origin: Coordinates): number | null {
-  const kmPerLonDegree = KM_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
-  let nearestSquaredOffset = MAX_OFFSET_KM * MAX_OFFSET_KM;
-  let nearestDistanceKm: number | null = null;
-  for (let index = 1; index < points.length; index += 1) {
-    const start = points[index - 1];
-    const end = points[index];
-    const startX = (start.lon - origin.lon) * kmPerLonDegree;
-    const startY = (start.lat - origin.lat) * KM_PER_DEGREE;
-    const deltaX = (end.lon - start.lon) * kmPerLonDegree;
-    const deltaY = (end.lat - start.lat) * KM_PER_DEGREE;
-    const squaredLength = deltaX * deltaX + deltaY * deltaY;
-    const fraction =
-      squaredLength === 0 ? 0 : clamp(-(startX * deltaX + startY * deltaY) / squaredLength, 0, 1);
-    const offsetX = startX + fraction * deltaX;
-    const offsetY = startY + fraction * deltaY;
-    const squaredOffset = offsetX * offsetX + offsetY * offsetY;
-    if (squaredOffset < nearestSquaredOffset) {
-      nearestSquaredOffset = squaredOffset;
-      nearestDistanceKm = interpolate(start.distanceKm, end.distanceKm, fraction);
-    }
-  }
-  return nearestDistanceKm;
 }
 
 export function getPathCoordinates({ points }: RidePath, distanceKm: number): Coordinates {
@@ -102,8 +81,5 @@ export function getPathCoordinates({ points }: RidePath, distanceKm: number): Co
   const start = points[endIndex - 1];
   const end = points[endIndex];
   const fraction = (distanceKm - start.distanceKm) / (end.distanceKm - start.distanceKm);
-  return {
-    lat: interpolate(start.lat, end.lat, fraction),
-    lon: interpolate(start.lon, end.lon, fraction),
-  };
+  return interpolateCoordinates(start, end, fraction);
 }

@@ -1,6 +1,6 @@
+import { clamp, interpolate } from '../geo/arithmetic';
 import type { LegStop } from '../routing';
 import { SECOND_MS } from '../timetable';
-import { clamp, interpolate } from './arithmetic';
 import { getLastStopIndex, getPathLengthKm } from './ridePath';
 import type { Progress, Ride, RidePath, RoutePosition } from './types';
 

@@ -12,9 +12,9 @@ import {
 } from '../../components';
 import { getTimeRefusal, type PlannedJourney } from '../../domain';
 import { useTimedValue } from '../../hooks/useTimedValue';
+import { getJourneyParams } from '../../navigation/getJourneyParams';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { getJourneyParams } from '../tracking/findJourney';
 import { JourneyResolver } from '../tracking/JourneyResolver';
 import { AlertRouteCard } from './AlertRouteCard';
 import { AlertSetupSheet } from './AlertSetupSheet';

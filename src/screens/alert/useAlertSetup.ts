@@ -10,9 +10,9 @@ import {
   type LeadStations,
   type PlannedJourney,
 } from '../../domain';
+import { getJourneyParams } from '../../navigation/getJourneyParams';
 import type { AlertController } from '../../stores/alert/types';
 import type { Stores } from '../../stores/createStores';
-import { getJourneyParams } from '../tracking/findJourney';
 import { useAlertStatus } from '../tracking/useAlertStatus';
 
 export type Requirement = Parameters<AlertController['fixRequirement']>[0];

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Callout, Card, Divider, Icon, IconButton, Text } from '../../components';
+import { findTripEndProblem } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { useNetwork } from '../../hooks/useNetwork';
+import { useUnplannedText } from '../../hooks/useUnplannedText';
 import { joinLabel } from '../../i18n';
 import type { PlannerParams } from '../../navigation/types';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-import { findUnplannedReason } from './findUnplannedReason';
 
 type TripEnd = 'origin' | 'destination';
 
@@ -19,8 +20,8 @@ interface TripEndsCardProps extends PlannerParams {
 export function TripEndsCard({ originId, destinationId, onEdit, onSwap }: TripEndsCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { getStationName } = useNames();
-  const reason = findUnplannedReason(useNetwork(), originId, destinationId);
+  const getUnplannedText = useUnplannedText();
+  const reason = findTripEndProblem(useNetwork(), { originId, destinationId });
 
   return (
     <>
@@ -37,14 +38,7 @@ export function TripEndsCard({ originId, destinationId, onEdit, onSwap }: TripEn
         </View>
       </Card>
       {reason && (
-        <Callout
-          tone="warning"
-          icon="information-outline"
-          title={t(`common.unplanned.${reason.status}.title`)}
-          body={t(`common.unplanned.${reason.status}.body`, {
-            station: 'stationId' in reason ? getStationName(reason.stationId) : '',
-          })}
-        />
+        <Callout tone="warning" icon="information-outline" {...getUnplannedText(reason)} />
       )}
     </>
   );

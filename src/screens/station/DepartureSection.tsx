@@ -10,7 +10,7 @@ import {
   ServiceEndedNotice,
   Text,
 } from '../../components';
-import { getDirectionBoards, getNextDepartures, type Departure } from '../../domain';
+import { getDirectionBoards, getNextDepartures } from '../../domain';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { spacing } from '../../theme';
@@ -26,11 +26,6 @@ export function DepartureSection({ stationId }: { stationId: string }) {
     boards: getDirectionBoards(network, stationId, now, 1),
   }));
 
-  function getLineTerminusId({ lineId, direction, terminusId }: Departure): string {
-    const board = boards.find(entry => entry.lineId === lineId && entry.direction === direction);
-    return board?.lineTerminusId ?? terminusId;
-  }
-
   return (
     <Section
       title={t('station.nextDepartures')}
@@ -45,11 +40,7 @@ export function DepartureSection({ stationId }: { stationId: string }) {
       ) : (
         <ListCard>
           {departures.map(departure => (
-            <DepartureRow
-              key={departure.tripId}
-              departure={departure}
-              lineTerminusId={getLineTerminusId(departure)}
-            />
+            <DepartureRow key={departure.tripId} departure={departure} />
           ))}
           {boards
             .filter(board => board.departures.length === 0)

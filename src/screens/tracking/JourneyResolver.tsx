@@ -5,8 +5,9 @@ import { EmptyState, Screen, UnplannedTripScreen } from '../../components';
 import { useServices, useStores } from '../../context/AppContext';
 import { getRideLegs, type PlannedJourney } from '../../domain';
 import { useNames } from '../../hooks/useNames';
+import { getJourneyParams } from '../../navigation/getJourneyParams';
 import type { JourneyParams } from '../../navigation/types';
-import { findJourney, getJourneyParams } from './findJourney';
+import { findJourney } from './findJourney';
 
 interface JourneyResolverProps {
   title: string;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ScreenFooter } from '../../components';
 import { useStores } from '../../context/AppContext';
 import type { PlannedJourney } from '../../domain';
+import { getJourneyParams } from '../../navigation/getJourneyParams';
 import { useTheme } from '../../theme';
-import { getJourneyParams } from './findJourney';
 import { useAlertStatus } from './useAlertStatus';
 import { useTrackingValue, type SessionProps } from './useTrackingSession';
 

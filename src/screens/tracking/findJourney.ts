@@ -10,14 +10,6 @@ import type { JourneyParams } from '../../navigation/types';
 
 type JourneyResult = { status: 'planned'; journey: PlannedJourney } | UnplannedTrip;
 
-/** Returns the parameters that pin `journey`. */
-export function getJourneyParams(journey: PlannedJourney): Required<JourneyParams> {
-  const { legs, departAt, routeIndex } = journey;
-  const { originId } = legs[0];
-  const { destinationId } = legs[legs.length - 1];
-  return { originId, destinationId, departAt, routeIndex };
-}
-
 /**
  * Returns the journey that `params` pin, or the next one. The journey of `alert` comes first,
  * because a data update may have removed it from `network`.

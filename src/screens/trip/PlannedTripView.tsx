@@ -15,6 +15,7 @@ import {
   type PlannedTripSummary,
   type TripSummaryRequest,
 } from '../../domain';
+import { getJourneyParams } from '../../navigation/getJourneyParams';
 import { JourneyCard } from './JourneyCard';
 import { JourneyChips } from './JourneyChips';
 import { SaveTripSheet } from './SaveTripSheet';
@@ -37,17 +38,16 @@ export function PlannedTripView({ request, summary, onSelect, onShowNext }: Plan
   const [openSheet, setOpenSheet] = useState<'details' | 'save' | null>(null);
   const [toastMessage, setToastMessage] = useState<string | null>(null);
   const header = useTripHeader(request, summary);
-  const shareTrip = useShareTrip(request, summary);
-  const { originId, destinationId } = request;
+  const shareTrip = useShareTrip(summary);
+
   const { journey } = summary.selected;
   const hasRide = getRideLegs(journey).length > 0;
   const closeSheet = () => setOpenSheet(null);
 
   /** Picks the journey too, so that Back returns to the train that the rider took. */
   function openJourney(screenName: 'ArrivalAlert' | 'LiveTracking') {
-    const { departAt, routeIndex } = journey;
     onSelect(journey);
-    navigation.navigate(screenName, { originId, destinationId, departAt, routeIndex });
+    navigation.navigate(screenName, getJourneyParams(journey));
   }
 
   function handleShare() {

@@ -1,24 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/AppContext';
-import {
-  getRideLegs,
-  getServiceDate,
-  type PlannedTripSummary,
-  type StationPair,
-} from '../../domain';
+import { getRideLegs, getServiceDate, type PlannedTripSummary } from '../../domain';
 import { useNames } from '../../hooks/useNames';
 import { formatDate, formatDistance, formatFare, formatTime, joinCaption } from '../../i18n';
+import { getJourneyParams } from '../../navigation/getJourneyParams';
 import { getTripUrl } from '../../navigation/links';
 
 /** Returns a function that shares the selected journey as text with a link that pins it. */
-export function useShareTrip(
-  { originId, destinationId }: StationPair,
-  { fareInr, selected }: PlannedTripSummary,
-) {
+export function useShareTrip({ fareInr, selected }: PlannedTripSummary) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { getStationName } = useNames();
-  const { departAt, arriveAt, routeIndex } = selected.journey;
+  const { departAt, arriveAt } = selected.journey;
+  const params = getJourneyParams(selected.journey);
 
   return function shareTrip(): Promise<void> {
     const transfers = getRideLegs(selected.journey)
@@ -26,8 +20,8 @@ export function useShareTrip(
       .map(leg => t('trip.changeAt', { station: getStationName(leg.destinationId) }));
     const text = t('trip.shareText', {
       trip: t('common.fromToLabel', {
-        from: getStationName(originId),
-        to: getStationName(destinationId),
+        from: getStationName(params.originId),
+        to: getStationName(params.destinationId),
       }),
       day: formatDate(t, getServiceDate(departAt)),
       departure: formatTime(departAt),
@@ -39,8 +33,6 @@ export function useShareTrip(
       ]),
     });
     // The link is not interpolated, because a direction isolate would become part of it.
-    return device.shareText(
-      `${text}\n${getTripUrl({ originId, destinationId, departAt, routeIndex })}`,
-    );
+    return device.shareText(`${text}\n${getTripUrl(params)}`);
   };
 }

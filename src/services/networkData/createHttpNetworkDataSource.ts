@@ -1,8 +1,6 @@
+import { MAX_DOCUMENT_BYTES } from '../../domain';
 import { fetchText, ResponseTooLargeError } from '../http/fetchText';
 import type { NetworkDataSource } from './NetworkDataSource';
-
-/** Also keeps the stored copy below 2 MB, above which Android cannot read a storage entry. */
-const MAX_DOCUMENT_BYTES = 1_000_000;
 
 export function createHttpNetworkDataSource(url: string, timeoutMs = 10_000): NetworkDataSource {
   return {

@@ -71,7 +71,7 @@ export function createLocationStore({
     }
     store.setState(({ stablePosition }) => ({
       lastFix: fix,
-      stablePosition: !stablePosition || hasMovedEnough(stablePosition, fix) ? fix : stablePosition,
+      stablePosition: hasMovedEnough(stablePosition, fix) ? fix : stablePosition,
     }));
   }
 

@@ -1,3 +1,5 @@
+import type { Coordinates } from './types';
+
 export function clamp(value: number, minimum: number, maximum: number): number {
   if (value < minimum) {
     return minimum;
@@ -7,4 +9,15 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 
 export function interpolate(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
+}
+
+export function interpolateCoordinates(
+  start: Coordinates,
+  end: Coordinates,
+  fraction: number,
+): Coordinates {
+  return {
+    lat: interpolate(start.lat, end.lat, fraction),
+    lon: interpolate(start.lon, end.lon, fraction),
+  };
 }
